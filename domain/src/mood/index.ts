@@ -1,0 +1,2 @@
+export * from './daily-mood';
+export * from './mood-entry';

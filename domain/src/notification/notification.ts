@@ -1,0 +1,28 @@
+export const NOTIFICATION_KINDS = [
+  'risk_flag',
+  'message',
+  'appointment',
+  'medication',
+  'care_team',
+] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
+/** A kind that is absent has both channels on. */
+export type NotificationPreferences = Partial<
+  Record<NotificationKind, { push: boolean; email: boolean }>
+>;
+
+/** `title` and `body` appear on lock screens, so they name no drug, score, flag or patient. */
+export interface UserNotification {
+  id: string;
+  userId: string;
+  /** The patient whom the event concerns. */
+  patientId: string | null;
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  /** The route that a tap opens in the recipient's app or portal. */
+  link: string;
+  createdAt: number;
+  readAt: number | null;
+}

@@ -1,0 +1,3 @@
+export * from './definitions';
+export * from './response';
+export * from './scoring';
