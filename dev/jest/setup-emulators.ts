@@ -1,0 +1,3 @@
+import { emulatorEnvironment } from '../emulator-environment';
+
+Object.assign(process.env, emulatorEnvironment);
