@@ -1,2 +1,3 @@
 export * from './assignment';
 export * from './patient';
+export * from './search-terms';

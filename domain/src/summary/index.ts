@@ -1,1 +1,2 @@
 export * from './patient-summary';
+export * from './create-patient-summary';

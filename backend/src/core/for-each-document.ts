@@ -1,0 +1,32 @@
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions/logger';
+
+const PAGE_SIZE = 50;
+
+/**
+ * Pages through `query` and processes the documents of each page in parallel. A document that fails
+ * does not stop the others: it is logged, and the run rejects at the end so that monitoring sees it.
+ */
+export async function forEachDocument<Data>(
+  query: Query,
+  processDocument: (data: Data, snapshot: QueryDocumentSnapshot) => Promise<unknown>
+): Promise<void> {
+  let failureCount = 0;
+  let pageQuery: Query | undefined = query.limit(PAGE_SIZE);
+  while (pageQuery) {
+    const snapshots: QueryDocumentSnapshot[] = (await pageQuery.get()).docs;
+    await Promise.all(
+      snapshots.map(async (snapshot) => {
+        try {
+          await processDocument(snapshot.data() as Data, snapshot);
+        } catch (error) {
+          failureCount += 1;
+          logger.error(`Failed to process ${snapshot.ref.path}`, error);
+        }
+      })
+    );
+    const cursor = snapshots[PAGE_SIZE - 1];
+    pageQuery = cursor && query.startAfter(cursor).limit(PAGE_SIZE);
+  }
+  if (failureCount > 0) throw new Error(`Failed to process ${failureCount} documents`);
+}
