@@ -1,0 +1,2 @@
+export * from './care-team';
+export * from './contracts';
