@@ -1,0 +1,66 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { DrawerLink, type NavigationItem } from './DrawerLink';
+import { PortalBrand } from './PortalBrand';
+import { usePortalLayout } from './use-portal-layout';
+
+interface PortalDrawerProps {
+  navigationItems: readonly NavigationItem[];
+  userName: string;
+  onSignOut: () => void;
+  onClose: () => void;
+}
+
+export function PortalDrawer({
+  navigationItems,
+  userName,
+  onSignOut,
+  onClose,
+}: PortalDrawerProps): ReactNode {
+  const { isDrawerPermanent } = usePortalLayout();
+  const isOpen = useDrawerStatus() === 'open';
+  const drawerRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (isOpen) drawerRef.current?.focus();
+  }, [isOpen]);
+
+  // A closed drawer is only moved off screen, where its links would still take the focus.
+  if (!isDrawerPermanent && !isOpen) return null;
+  return (
+    <View
+      ref={drawerRef}
+      role="navigation"
+      aria-label="Main"
+      tabIndex={-1}
+      className="flex-1 outline-none">
+      <ScrollView contentContainerClassName="grow gap-0.5 px-3.5 py-6">
+        <View className="px-2 pb-6">
+          <PortalBrand />
+        </View>
+        {navigationItems.map((item) => (
+          <DrawerLink key={item.href} {...item} onPress={onClose} />
+        ))}
+        <View className="min-h-6 grow" />
+        <Touchable
+          label={`${userName} Sign out`}
+          onPress={onSignOut}
+          className="flex-row items-center gap-3 rounded-input px-2 hover:bg-on-sidebar/5">
+          <Avatar name={userName} size={38} tone="primary" />
+          <View className="flex-1 items-start">
+            <Text variant="label" tone="onSidebar" numberOfLines={1}>
+              {userName}
+            </Text>
+            <Text variant="caption" weight="semibold" tone="onSidebarMuted">
+              Sign out
+            </Text>
+          </View>
+        </Touchable>
+      </ScrollView>
+    </View>
+  );
+}
