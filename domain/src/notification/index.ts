@@ -1,1 +1,4 @@
+export * from './escalation';
 export * from './notification';
+export * from './preferences';
+export * from './push';

@@ -7,11 +7,6 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
-/** A kind that is absent has both channels on. */
-export type NotificationPreferences = Partial<
-  Record<NotificationKind, { push: boolean; email: boolean }>
->;
-
 /** `title` and `body` appear on lock screens, so they name no drug, score, flag or patient. */
 export interface UserNotification {
   id: string;
