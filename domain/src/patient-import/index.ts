@@ -1,0 +1,4 @@
+export * from './contracts';
+export type { DateOrder } from './date-spellings';
+export * from './parse-patient-csv';
+export * from './template';
