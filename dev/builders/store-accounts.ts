@@ -3,6 +3,7 @@ import type { Patient } from '@seaglass/domain/patient';
 import type { User } from '@seaglass/domain/user';
 
 import type { BackendContext } from '../../backend/src/core';
+import { addDataKey } from '../../backend/src/encryption';
 import { buildPatient, buildPatientDocuments, buildUser } from './accounts';
 
 export interface PatientOptions {
@@ -32,6 +33,7 @@ export async function storePatient(
     for (const [path, data] of Object.entries(buildPatientDocuments(user, patient))) {
       transaction.set(context.firestore.doc(path), data);
     }
+    addDataKey(context, transaction, user.id);
   });
   return user;
 }

@@ -1,1 +1,3 @@
+export * from './low-streak';
+export * from './response-findings';
 export * from './risk-flag';

@@ -33,6 +33,19 @@ export interface RiskFlag {
   acknowledgementNote: string | null;
 }
 
+/** What a rule has found. The server adds the status and the times to make it a flag. */
+export type RiskFinding = Pick<
+  RiskFlag,
+  | 'id'
+  | 'source'
+  | 'detail'
+  | 'value'
+  | 'previousValue'
+  | 'responseId'
+  | 'streakEndDate'
+  | 'answeredAt'
+>;
+
 export const ACKNOWLEDGEMENT_NOTE_MAX_LENGTH = 1000;
 
 export const acknowledgeRiskFlagContract = defineContract({
@@ -40,7 +53,8 @@ export const acknowledgeRiskFlagContract = defineContract({
   roles: ['expert'],
   input: z.object({
     patientId: idSchema,
-    flagId: idSchema,
+    // A flag id is a response id with a suffix, so it can be longer than `idSchema` allows.
+    flagId: z.string().regex(/^[\w:-]{1,200}$/, 'This id is not valid.'),
     note: createOptionalTextSchema('The note', ACKNOWLEDGEMENT_NOTE_MAX_LENGTH),
   }),
   output: emptySchema,
