@@ -1,0 +1,11 @@
+import type { BackendContext } from '../../backend/src/core';
+import { seedAccounts } from './accounts-seed';
+import { seedHistory } from './history-seed';
+import { seedPointsBalances } from './points-seed';
+
+/** Fills an empty database. Triggers must be off, because each seed writes its own derived data. */
+export async function seedClinic(context: BackendContext): Promise<void> {
+  const clinic = await seedAccounts(context);
+  await seedHistory(context, clinic);
+  await seedPointsBalances(context, clinic);
+}
