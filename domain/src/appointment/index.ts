@@ -1,1 +1,5 @@
 export * from './appointment';
+export * from './contracts';
+export * from './deadlines';
+export * from './format';
+export * from './state-machine';
