@@ -1,1 +1,3 @@
+export * from './delivery-status';
 export * from './message';
+export * from './thread';

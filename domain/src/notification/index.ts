@@ -2,3 +2,4 @@ export * from './escalation';
 export * from './notification';
 export * from './preferences';
 export * from './push';
+export * from './support';

@@ -1,3 +1,5 @@
+import { ROLES, defineContract, emptySchema } from '../core';
+
 export const NOTIFICATION_KINDS = [
   'risk_flag',
   'message',
@@ -21,3 +23,10 @@ export interface UserNotification {
   createdAt: number;
   readAt: number | null;
 }
+
+export const markAllNotificationsReadContract = defineContract({
+  name: 'markAllNotificationsRead',
+  roles: ROLES,
+  input: emptySchema,
+  output: emptySchema,
+});

@@ -9,6 +9,8 @@ import { ROLES, defineContract, emptySchema, idSchema } from '../core';
 const WEB_PUSH_ENDPOINT_PATTERN =
   /^https:\/\/(fcm\.googleapis\.com|([a-z\d-]+\.)+(push\.services\.mozilla\.com|push\.apple\.com|notify\.windows\.com))\/\S+$/;
 
+export const ANDROID_PUSH_CHANNEL_ID = 'updates';
+
 const base64UrlSchema = z.string().regex(/^[\w-]{16,200}={0,2}$/);
 
 export const pushRegistrationSchema = z.discriminatedUnion('platform', [

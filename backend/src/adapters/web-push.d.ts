@@ -1,0 +1,12 @@
+// web-push 4 ships no types, and @types/web-push describes version 3.
+declare module 'web-push' {
+  export function generateRequestDetails(
+    subscription: { endpoint: string; keys: { p256dh: string; auth: string } },
+    payload: string,
+    options: {
+      vapidDetails: { subject: string; publicKey: string; privateKey: string };
+      TTL: number;
+      urgency: 'high';
+    }
+  ): { endpoint: string; headers: Record<string, string>; body: Uint8Array<ArrayBuffer> };
+}
