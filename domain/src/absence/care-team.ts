@@ -8,6 +8,13 @@ export type CareTeam = Pick<
   'assignedExpertId' | 'expertIds' | 'expertNames' | 'expertAbsence'
 >;
 
+export const NO_CARE_TEAM: CareTeam = {
+  assignedExpertId: null,
+  expertIds: [],
+  expertNames: {},
+  expertAbsence: null,
+};
+
 type ExpertAvailability = Pick<User, 'id' | 'role' | 'status' | 'absence'>;
 
 /** An invited expert can be assigned, so that a clinic can be set up in one sitting. */
@@ -49,9 +56,7 @@ export function getCareTeam(
   coveringExpert: User | null,
   now: number
 ): CareTeam {
-  if (!assignedExpert || !isAssignableExpert(assignedExpert)) {
-    return { assignedExpertId: null, expertIds: [], expertNames: {}, expertAbsence: null };
-  }
+  if (!assignedExpert || !isAssignableExpert(assignedExpert)) return NO_CARE_TEAM;
   const absence = getCurrentAbsence(assignedExpert, now);
   const isCovered =
     absence && coveringExpert?.status === 'active' && !getCurrentAbsence(coveringExpert, now);
@@ -65,4 +70,27 @@ export function getCareTeam(
       coveringExpertId: isCovered ? coveringExpert.id : null,
     },
   };
+}
+
+/** Lists the experts whose appointments end with the change. A former assigned expert always does. */
+export function listDepartingExpertIds(before: CareTeam, after: CareTeam): string[] {
+  const isReassigned = before.assignedExpertId !== after.assignedExpertId;
+  return before.expertIds.filter(
+    (expertId) =>
+      !after.expertIds.includes(expertId) || (isReassigned && expertId === before.assignedExpertId)
+  );
+}
+
+/** Like `getCareTeam`, with both experts looked up in `staff`. */
+export function findCareTeam(staff: User[], expertId: string | null, now: number): CareTeam {
+  const expert = staff.find(({ id }) => id === expertId) ?? null;
+  const cover = staff.find(({ id }) => id === expert?.absence?.coveringExpertId) ?? null;
+  return getCareTeam(expert, cover, now);
+}
+
+/** True for a current or planned absence whose cover is missing, deactivated or also absent. */
+export function needsCover(expert: ExpertAvailability, staff: ExpertAvailability[]): boolean {
+  if (!expert.absence) return false;
+  const cover = staff.find(({ id }) => id === expert.absence?.coveringExpertId);
+  return !cover || !canCoverAbsence(cover, expert);
 }

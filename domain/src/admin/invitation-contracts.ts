@@ -3,6 +3,8 @@ import { z } from 'zod/v3';
 import { ROLES, defineContract, emptySchema, idSchema } from '../core';
 import { idBatchSchema } from './batches';
 
+export const NOT_INVITED_MESSAGE = 'This person has already signed in, or is no longer invited.';
+
 /** The server stores only a hash of `code`, so this reply is the one chance to show it. */
 export const issuedInvitationSchema = z.object({
   userId: idSchema,
@@ -27,4 +29,5 @@ export const revokeInvitationContract = defineContract({
   roles: ['admin'],
   input: z.object({ userId: idSchema }),
   output: emptySchema,
+  errorMessages: { not_invited: NOT_INVITED_MESSAGE },
 });

@@ -24,6 +24,15 @@ export type ImportResult = z.infer<typeof importResultSchema>;
 export const importPatientsContract = defineContract({
   name: 'importPatients',
   roles: ['admin'],
-  input: z.object({ rows: z.array(importRowSchema).min(1).max(ADMIN_BATCH_SIZE) }),
+  input: z.object({
+    rows: z
+      .array(importRowSchema)
+      .min(1)
+      .max(ADMIN_BATCH_SIZE)
+      .refine(
+        (rows) => new Set(rows.map((row) => row.email)).size === rows.length,
+        'Each patient needs their own email address.'
+      ),
+  }),
   output: importResultSchema,
 });

@@ -1,0 +1,40 @@
+import { getCurrentAbsence } from '@seaglass/domain/absence';
+import { COLLECTIONS, getUserPath } from '@seaglass/domain/core';
+import { getLocalDate } from '@seaglass/domain/time';
+import type { User } from '@seaglass/domain/user';
+
+import { listUsersByRole, readUser } from '../admin/users';
+import { type BackendContext, defineJob } from '../core';
+import { syncCareTeams, syncExpertPatients } from './sync-care-teams';
+import { alertUncoveredAbsences } from './uncovered-absences';
+
+function hasAbsenceEnded(expert: User | null, now: number): boolean {
+  return !!expert?.absence && expert.absence.endDate < getLocalDate(now, expert.timezone);
+}
+
+function clearEndedAbsence(context: BackendContext, expertId: string, now: number): Promise<void> {
+  return context.firestore.runTransaction(async (transaction) => {
+    if (!hasAbsenceEnded(await readUser(context, expertId, transaction), now)) return;
+    transaction.update(context.firestore.doc(getUserPath(expertId)), { absence: null });
+  });
+}
+
+/** Starts and ends cover. It also completes a deactivation or an absence whose call was cut short. */
+export const applyAbsences = defineJob({
+  name: 'applyAbsences',
+  schedule: 'every 5 minutes',
+  async run(context) {
+    const now = context.clock.getCurrentTime();
+    const patients = context.firestore.collection(COLLECTIONS.patients);
+    // Ordering by a nested field selects the patients whose `expertAbsence` is not null.
+    await syncCareTeams(context, patients.orderBy('expertAbsence.endDate'));
+
+    for (const expert of await listUsersByRole(context, 'expert')) {
+      if (hasAbsenceEnded(expert, now)) await clearEndedAbsence(context, expert.id, now);
+      if (expert.status === 'inactive' || getCurrentAbsence(expert, now)) {
+        await syncExpertPatients(context, expert.id);
+      }
+    }
+    await alertUncoveredAbsences(context);
+  },
+});

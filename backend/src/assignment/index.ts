@@ -1,0 +1,7 @@
+import type { FeatureFunctions } from '../core';
+import { assignExpert, previewAssignment } from './assign-expert';
+import { listAssignments } from './list-assignments';
+
+export const assignmentFunctions: FeatureFunctions = {
+  callables: [assignExpert, previewAssignment, listAssignments],
+};
