@@ -3,6 +3,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { createDevicePushGateway } from './adapters/device-push-gateway';
 import { createSmtpEmailSender } from './adapters/smtp-email-sender';
 import type { BackendContext } from './core';
 import { SECRET_NAME, parseBackendSettings } from './core/settings';
@@ -24,6 +25,7 @@ export function createProductionContext(): BackendContext {
     firestore,
     auth: getAuth(app),
     clock: systemClock,
+    pushGateway: createDevicePushGateway(firestore, settings),
     settings,
     emailSender: createSmtpEmailSender(settings.SMTP_URL, settings.EMAIL_FROM),
   };

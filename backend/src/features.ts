@@ -1,6 +1,41 @@
+import { auditFunctions } from './audit';
+import { consentFunctions } from './consent';
+import { absenceFunctions } from './absence';
+import { adminFunctions } from './admin';
+import { assignmentFunctions } from './assignment';
+import { appointmentFunctions } from './appointment';
+import { availabilityFunctions } from './availability';
 import type { FeatureFunctions } from './core';
+import { medicationFunctions } from './medication';
+import { encryptionFunctions } from './encryption';
+import { moodFunctions } from './mood';
+import { questionnaireFunctions } from './questionnaire';
+import { riskFlagFunctions } from './risk-flag';
+import { signInFunctions } from './sign-in';
+import { userFunctions } from './user';
+import { messageFunctions } from './message';
+import { notificationFunctions } from './notification';
+import { riskAlertFunctions } from './risk-alert';
 
-const features: FeatureFunctions[] = [];
+const features: FeatureFunctions[] = [
+  appointmentFunctions,
+  availabilityFunctions,
+  medicationFunctions,
+  absenceFunctions,
+  adminFunctions,
+  assignmentFunctions,
+  signInFunctions,
+  encryptionFunctions,
+  consentFunctions,
+  userFunctions,
+  auditFunctions,
+  moodFunctions,
+  questionnaireFunctions,
+  riskFlagFunctions,
+  messageFunctions,
+  notificationFunctions,
+  riskAlertFunctions,
+];
 
 export const callables = features.flatMap((feature) => feature.callables ?? []);
 export const triggers = features.flatMap((feature) => feature.triggers ?? []);

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { CLINIC_CONFIG_PATH } from '@seaglass/domain/core';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
@@ -10,6 +8,8 @@ import { defaultClinicConfig } from '../../dev/builders/accounts';
 import { storePatient, storeStaff } from '../../dev/builders/store-accounts';
 import { createFakeClock } from '../../dev/fakes/fake-clock';
 import { createFakeEmailSender } from '../../dev/fakes/fake-email-sender';
+import { createFakePushGateway } from '../../dev/fakes/fake-push-gateway';
+import { createTestProjectId } from '../../dev/jest/test-projects';
 import { readDocument, readQuery } from '../src/core';
 import { invokeCallable } from '../src/core/invoke-callable';
 
@@ -18,6 +18,7 @@ function createFakes() {
     clock: createFakeClock(),
     settings: { ...devBackendSettings },
     emailSender: createFakeEmailSender(),
+    pushGateway: createFakePushGateway(),
   };
 }
 
@@ -26,7 +27,7 @@ function createFakes() {
  * starts with fresh fakes and no document but `config/clinic`. Triggers run only through `write`.
  */
 export function createTestBackend() {
-  const projectId = `demo-test-${randomUUID().slice(0, 8)}`;
+  const projectId = createTestProjectId();
   const app = initializeApp({ projectId, serviceAccountId: 'test@example.com' }, projectId);
   const context = { firestore: getFirestore(app), auth: getAuth(app), ...createFakes() };
 

@@ -8,6 +8,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createSmtpEmailSender } from '../../backend/src/adapters/smtp-email-sender';
 import type { BackendContext } from '../../backend/src/core';
 import { projectId } from '../ports';
+import { createConsolePushGateway } from './console-push-gateway';
 import { devBackendSettings as settings } from './settings';
 
 const APP_NAME = 'seaglass-dev';
@@ -30,6 +31,7 @@ export function createDevContext(): BackendContext {
     firestore,
     auth: getAuth(app),
     clock: offsetClock,
+    pushGateway: createConsolePushGateway(),
     settings,
     emailSender: createSmtpEmailSender(settings.SMTP_URL, settings.EMAIL_FROM),
   };

@@ -1,5 +1,8 @@
+export * from './absence';
+export * from './admin';
 export * from './appointment';
 export * from './audit';
+export * from './availability';
 export * from './call';
 export * from './companion';
 export * from './consent';
@@ -11,6 +14,7 @@ export * from './message';
 export * from './mood';
 export * from './notification';
 export * from './patient';
+export * from './patient-import';
 export * from './points';
 export * from './questionnaire';
 export * from './reminder';

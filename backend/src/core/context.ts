@@ -3,6 +3,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { EmailSender } from '../adapters/email-sender';
+import type { PushGateway } from '../adapters/push-gateway';
 import type { BackendSettings } from './settings';
 
 /** Everything that a handler may use. An entry point builds it. */
@@ -12,4 +13,5 @@ export interface BackendContext {
   clock: Clock;
   settings: BackendSettings;
   emailSender: EmailSender;
+  pushGateway: PushGateway;
 }

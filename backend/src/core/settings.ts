@@ -17,6 +17,7 @@ const settingsSchema = z.object({
     .refine((secrets) => Object.keys(secrets).length > 0, 'At least one version is required'),
   PUSH_RELAY_URL: z.string().url().optional(),
   PUSH_RELAY_TOKEN: z.string().optional(),
+  PUSH_RELAY_IOS_BUNDLE_ID: z.string().optional(),
   WEB_PUSH_PUBLIC_KEY: z.string().optional(),
   WEB_PUSH_PRIVATE_KEY: z.string().optional(),
   /** Comma-separated `turn:` or `turns:` URLs. */
@@ -30,7 +31,7 @@ export type BackendSettings = z.infer<typeof settingsSchema>;
 
 /** Each group configures one optional service, so it is set completely or not at all. */
 const SETTING_GROUPS: (keyof BackendSettings)[][] = [
-  ['PUSH_RELAY_URL', 'PUSH_RELAY_TOKEN'],
+  ['PUSH_RELAY_URL', 'PUSH_RELAY_TOKEN', 'PUSH_RELAY_IOS_BUNDLE_ID'],
   ['WEB_PUSH_PUBLIC_KEY', 'WEB_PUSH_PRIVATE_KEY'],
   ['TURN_URLS', 'TURN_SECRET'],
   ['LANGUAGE_MODEL_URL', 'LANGUAGE_MODEL_NAME', 'LANGUAGE_MODEL_KEY'],

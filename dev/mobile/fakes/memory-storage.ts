@@ -1,0 +1,16 @@
+import type { KeyValueStorage } from '@/adapters/key-value-storage';
+
+export interface MemoryStorage extends KeyValueStorage {
+  values: Map<string, string>;
+}
+
+export function createMemoryStorage(): MemoryStorage {
+  const values = new Map<string, string>();
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+    getAllKeys: async () => [...values.keys()],
+  };
+}

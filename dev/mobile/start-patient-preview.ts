@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+
+import { cipher } from '@/adapters/cipher';
+import { createEncryptedStorage } from '@/adapters/encrypted-storage';
+import { createServerClient } from '@/adapters/firestore-server-client';
+import { createAppDependencies } from '@/bootstrap/create-app-dependencies';
+import { registerPatientApp } from '@/bootstrap/register-patient-app';
+
+import { connectDevStack } from './connect-dev-stack';
+import { previewDialer } from './preview-dialer';
+import { devAppSettings } from './settings';
+
+/** The phone app in a browser, with stand-ins for what only a phone has. */
+export function startPatientPreview(): void {
+  const { firebaseApp, dependencies } = createAppDependencies({
+    settings: devAppSettings,
+    // A browser has no keychain, so the device key lies beside the data.
+    storage: createEncryptedStorage(AsyncStorage, AsyncStorage, cipher),
+    authPersistence: browserLocalPersistence,
+  });
+  const { clock } = connectDevStack(firebaseApp, '127.0.0.1');
+  const server = createServerClient(getFirestore(firebaseApp), dependencies.call);
+  registerPatientApp({
+    ...dependencies,
+    clock,
+    server,
+    cipher,
+    dialer: previewDialer,
+  });
+}

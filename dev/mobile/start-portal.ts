@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { createAppDependencies } from '@/bootstrap/create-app-dependencies';
+import { registerPortal } from '@/bootstrap/register-portal';
+import { createPortalDependencies, openPortal } from '@/bootstrap/signed-in-portal';
+
+import { connectDevStack } from './connect-dev-stack';
+import { devAppSettings } from './settings';
+
+export function startPortal(): void {
+  const app = createAppDependencies({
+    settings: devAppSettings,
+    storage: AsyncStorage,
+    authPersistence: browserLocalPersistence,
+  });
+  const appDependencies = { ...app.dependencies, ...connectDevStack(app.firebaseApp, '127.0.0.1') };
+  const dependencies = {
+    ...createPortalDependencies(appDependencies, app.firebaseApp),
+  };
+  registerPortal(appDependencies, async () => (session) => openPortal(dependencies, session));
+}

@@ -1,0 +1,37 @@
+import type { Clock } from '@seaglass/domain/core';
+
+import type { AppSettings } from '@/constants/settings-schema';
+
+import type { AuthClient } from './auth-client';
+import type { Cipher } from './cipher';
+import type { Device } from './device';
+import type { Dialer } from './dialer';
+import type { KeyValueStorage } from './key-value-storage';
+import type { Network } from './network';
+import type { CallFunction, ServerClient } from './server-client';
+
+/** What both the phone app and the portal need, from before sign-in. */
+export interface AppDependencies {
+  settings: AppSettings;
+  clock: Clock;
+  network: Network;
+  device: Device;
+  auth: AuthClient;
+  call: CallFunction;
+  /** Encrypted on the phone. In the portal it is `localStorage` and holds no patient data. */
+  storage: KeyValueStorage;
+}
+
+/** The adapters whose implementation needs a phone. */
+export interface PhoneAdapters {
+  dialer: Dialer;
+}
+
+export interface PatientDependencies extends AppDependencies, PhoneAdapters {
+  server: ServerClient;
+  cipher: Cipher;
+}
+
+export interface PortalDependencies extends AppDependencies {
+  server: ServerClient;
+}

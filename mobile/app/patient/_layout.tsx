@@ -1,0 +1,1 @@
+export { PatientSessionLayout as default } from '@/components/session/PatientSessionLayout';

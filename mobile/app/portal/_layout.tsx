@@ -1,0 +1,1 @@
+export { PortalSessionLayout as default } from '@/components/session/PortalSessionLayout';

@@ -1,0 +1,36 @@
+import { systemClock } from '@seaglass/domain/core';
+import { type FirebaseApp, initializeApp } from 'firebase/app';
+import { type Persistence, initializeAuth } from 'firebase/auth';
+import { getFunctions } from 'firebase/functions';
+
+import { createAuthClient } from '@/adapters/auth-client';
+import { createCallFunction } from '@/adapters/callable-client';
+import type { AppDependencies } from '@/adapters/dependencies';
+import { device } from '@/adapters/device';
+import type { KeyValueStorage } from '@/adapters/key-value-storage';
+import { createNetwork } from '@/adapters/network';
+import type { AppSettings } from '@/constants/settings-schema';
+
+export interface AppOptions {
+  settings: AppSettings;
+  storage: KeyValueStorage;
+  authPersistence: Persistence;
+}
+
+/** Imports neither Firestore nor the router, which the portal loads after its sign-in page. */
+export function createAppDependencies({ settings, storage, authPersistence }: AppOptions): {
+  firebaseApp: FirebaseApp;
+  dependencies: AppDependencies;
+} {
+  const firebaseApp = initializeApp(settings.firebase);
+  const dependencies: AppDependencies = {
+    settings,
+    storage,
+    device,
+    clock: systemClock,
+    network: createNetwork(),
+    auth: createAuthClient(initializeAuth(firebaseApp, { persistence: authPersistence })),
+    call: createCallFunction(getFunctions(firebaseApp)),
+  };
+  return { firebaseApp, dependencies };
+}

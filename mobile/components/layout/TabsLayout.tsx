@@ -1,0 +1,57 @@
+import { Tabs } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useThemeColors } from '@/components/ui/use-theme-colors';
+
+const TAB_BAR_HEIGHT = 60;
+/** Five labels share the screen's width, so they cannot follow the system text size all the way. */
+const MAX_LABEL_SCALE = 1.1;
+
+const TABS: { name: string; title: string; icon: IconName; focusedIcon: IconName }[] = [
+  { name: 'index', title: 'Home', icon: 'home-outline', focusedIcon: 'home' },
+  { name: 'trends', title: 'Trends', icon: 'analytics-outline', focusedIcon: 'analytics' },
+  { name: 'care', title: 'Care', icon: 'heart-outline', focusedIcon: 'heart' },
+  { name: 'you', title: 'You', icon: 'person-outline', focusedIcon: 'person' },
+];
+
+export function TabsLayout(): ReactNode {
+  const colors = useThemeColors();
+  const insets = useSafeAreaInsets();
+  const tabBarStyle = {
+    height: TAB_BAR_HEIGHT + insets.bottom,
+    backgroundColor: colors.surface,
+    borderTopColor: colors.border,
+  };
+  return (
+    <Tabs screenOptions={{ headerShown: false, tabBarLabelPosition: 'below-icon', tabBarStyle }}>
+      {TABS.map(({ name, title, icon, focusedIcon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? focusedIcon : icon}
+                size={24}
+                tone={focused ? 'primary' : 'muted'}
+              />
+            ),
+            tabBarLabel: ({ focused }) => (
+              <Text
+                variant="caption"
+                tone={focused ? 'primary' : 'muted'}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+                {title}
+              </Text>
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

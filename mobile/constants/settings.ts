@@ -1,0 +1,13 @@
+import { parseAppSettings } from './settings-schema';
+
+// Expo inlines a variable only where the source spells out `process.env.EXPO_PUBLIC_…`.
+export const buildSettings = parseAppSettings({
+  EXPO_PUBLIC_CLINIC_NAME: process.env.EXPO_PUBLIC_CLINIC_NAME,
+  EXPO_PUBLIC_CRISIS_LINE_NAME: process.env.EXPO_PUBLIC_CRISIS_LINE_NAME,
+  EXPO_PUBLIC_CRISIS_LINE_PHONE: process.env.EXPO_PUBLIC_CRISIS_LINE_PHONE,
+  EXPO_PUBLIC_CRISIS_LINE_TEXT: process.env.EXPO_PUBLIC_CRISIS_LINE_TEXT,
+  EXPO_PUBLIC_EMERGENCY_PHONE: process.env.EXPO_PUBLIC_EMERGENCY_PHONE,
+  EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  EXPO_PUBLIC_SENTRY_DSN: process.env.EXPO_PUBLIC_SENTRY_DSN,
+});
