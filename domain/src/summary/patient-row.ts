@@ -1,12 +1,11 @@
-import { MINUTE_MS } from '../core';
+import { SLOT_DURATION_MS } from '../availability';
+import { calculateAdherence } from '../medication';
 import { addDays, countDaysBetween, getLocalDate, listDates } from '../time';
 import { compareFlags } from './flag-priority';
 import { SUMMARY_MOOD_DAY_COUNT, type PatientSummary } from './patient-summary';
 
 export const INACTIVITY_DAY_COUNT = 7;
 const ADHERENCE_DAY_COUNT = 28;
-/** An appointment stays the next one while it is under way. */
-const APPOINTMENT_DURATION_MS = 30 * MINUTE_MS;
 
 /** A summary, with its flags in priority order and the figures that depend on the current time. */
 export interface PatientRow extends PatientSummary {
@@ -29,21 +28,13 @@ function countInactiveDays(summary: PatientSummary, today: string): number | nul
   return dayCount >= INACTIVITY_DAY_COUNT ? dayCount : null;
 }
 
-function calculateRecentAdherence(summary: PatientSummary, today: string): number | null {
-  const startDate = addDays(today, 1 - ADHERENCE_DAY_COUNT);
-  const counts = Object.entries(summary.dailyDoseCounts)
-    .filter(([date]) => date >= startDate && date <= today)
-    .map(([, dayCounts]) => dayCounts);
-  const taken = counts.reduce((sum, day) => sum + day.takenCount, 0);
-  const missed = counts.reduce((sum, day) => sum + day.missedCount, 0);
-  return taken + missed === 0 ? null : Math.round((100 * taken) / (taken + missed));
-}
-
 /** Every window ends at `now`, so the figures stay true for a summary that has not changed. */
 export function createPatientRow(summary: PatientSummary, now: number): PatientRow {
   const today = getLocalDate(now, summary.timezone);
+  const adherenceStartDate = addDays(today, 1 - ADHERENCE_DAY_COUNT);
+  // An appointment stays the next one while it is under way.
   const startTimes = Object.values(summary.upcomingAppointmentTimes).filter(
-    (startAt) => startAt + APPOINTMENT_DURATION_MS > now
+    (startAt) => startAt + SLOT_DURATION_MS > now
   );
   return {
     ...summary,
@@ -53,7 +44,8 @@ export function createPatientRow(summary: PatientSummary, now: number): PatientR
     recentMoodMeans: listDates(addDays(today, 1 - SUMMARY_MOOD_DAY_COUNT), today).map(
       (date) => summary.dailyMoodMeans[date] ?? null
     ),
-    adherencePercent: calculateRecentAdherence(summary, today),
+    adherencePercent: calculateAdherence(summary.dailyDoseCounts, adherenceStartDate, today)
+      .percent,
     nextAppointmentAt: startTimes.length > 0 ? Math.min(...startTimes) : null,
   };
 }

@@ -43,7 +43,7 @@ export interface PatientSummary {
   dailyDoseCounts: Record<string, { takenCount: number; missedCount: number }>;
   /** Start times of the requested and confirmed appointments, by appointment id. */
   upcomingAppointmentTimes: Record<string, number>;
-  /** The start of the latest completed appointment. */
+  /** The start of the latest completed appointment that both participants joined. */
   lastAppointmentAt: number | null;
   thread: ThreadSummary | null;
 }

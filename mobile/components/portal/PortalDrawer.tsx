@@ -4,23 +4,18 @@ import { ScrollView, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useAccount } from '@/hooks/use-account';
 import { DrawerLink, type NavigationItem } from './DrawerLink';
 import { PortalBrand } from './PortalBrand';
 import { usePortalLayout } from './use-portal-layout';
 
 interface PortalDrawerProps {
   navigationItems: readonly NavigationItem[];
-  userName: string;
-  onSignOut: () => void;
   onClose: () => void;
 }
 
-export function PortalDrawer({
-  navigationItems,
-  userName,
-  onSignOut,
-  onClose,
-}: PortalDrawerProps): ReactNode {
+export function PortalDrawer({ navigationItems, onClose }: PortalDrawerProps): ReactNode {
+  const { user, session } = useAccount();
   const { isDrawerPermanent } = usePortalLayout();
   const isOpen = useDrawerStatus() === 'open';
   const drawerRef = useRef<View>(null);
@@ -47,13 +42,13 @@ export function PortalDrawer({
         ))}
         <View className="min-h-6 grow" />
         <Touchable
-          label={`${userName} Sign out`}
-          onPress={onSignOut}
+          label={`${user.displayName} Sign out`}
+          onPress={() => void session.signOut('user')}
           className="flex-row items-center gap-3 rounded-input px-2 hover:bg-on-sidebar/5">
-          <Avatar name={userName} size={38} tone="primary" />
+          <Avatar name={user.displayName} size={38} tone="primary" />
           <View className="flex-1 items-start">
             <Text variant="label" tone="onSidebar" numberOfLines={1}>
-              {userName}
+              {user.displayName}
             </Text>
             <Text variant="caption" weight="semibold" tone="onSidebarMuted">
               Sign out

@@ -2,40 +2,44 @@ import { Drawer } from 'expo-router/drawer';
 import type { ReactNode } from 'react';
 import { useThemeColors } from '@/components/ui/use-theme-colors';
 import type { NavigationItem } from './DrawerLink';
+import { IdleGuard } from './IdleGuard';
 import { PortalDrawer } from './PortalDrawer';
 import { PortalScene } from './PortalScene';
 import { DRAWER_WIDTH, usePortalLayout } from './use-portal-layout';
 
 interface PortalFrameProps {
   navigationItems: readonly NavigationItem[];
-  userName: string;
-  onSignOut: () => void;
   /** Shown above every page. */
   banner?: ReactNode;
 }
 
-export function PortalFrame({ banner, ...drawerProps }: PortalFrameProps): ReactNode {
+export function PortalFrame({ banner, navigationItems }: PortalFrameProps): ReactNode {
   const colors = useThemeColors();
   const { isDrawerPermanent } = usePortalLayout();
   return (
-    <Drawer
-      backBehavior="fullHistory"
-      drawerContent={({ navigation }) => (
-        <PortalDrawer {...drawerProps} onClose={() => navigation.closeDrawer()} />
-      )}
-      screenLayout={({ children }) => <PortalScene banner={banner}>{children}</PortalScene>}
-      screenOptions={{
-        headerShown: false,
-        drawerType: isDrawerPermanent ? 'permanent' : 'front',
-        drawerStyle: {
-          width: DRAWER_WIDTH,
-          backgroundColor: colors.sidebar,
-          borderRightWidth: 0,
-          borderTopRightRadius: 0,
-          borderBottomRightRadius: 0,
-        },
-        overlayAccessibilityLabel: 'Close menu',
-      }}
-    />
+    <IdleGuard>
+      <Drawer
+        backBehavior="fullHistory"
+        drawerContent={({ navigation }) => (
+          <PortalDrawer
+            navigationItems={navigationItems}
+            onClose={() => navigation.closeDrawer()}
+          />
+        )}
+        screenLayout={({ children }) => <PortalScene banner={banner}>{children}</PortalScene>}
+        screenOptions={{
+          headerShown: false,
+          drawerType: isDrawerPermanent ? 'permanent' : 'front',
+          drawerStyle: {
+            width: DRAWER_WIDTH,
+            backgroundColor: colors.sidebar,
+            borderRightWidth: 0,
+            borderTopRightRadius: 0,
+            borderBottomRightRadius: 0,
+          },
+          overlayAccessibilityLabel: 'Close menu',
+        }}
+      />
+    </IdleGuard>
   );
 }

@@ -1,0 +1,1 @@
+export { ExpertLayout as default } from '@/components/portal/ExpertLayout';

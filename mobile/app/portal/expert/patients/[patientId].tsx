@@ -1,0 +1,1 @@
+export { PatientDetailPage as default } from '@/components/patient-detail/PatientDetailPage';

@@ -1,0 +1,1 @@
+export { ExpertSettingsPage as default } from '@/components/staff-settings/ExpertSettingsPage';

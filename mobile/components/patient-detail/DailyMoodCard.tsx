@@ -1,0 +1,49 @@
+import type { DailyMood } from '@seaglass/domain/mood';
+import type { Patient } from '@seaglass/domain/patient';
+import { RECORD_DAY_COUNT } from '@seaglass/domain/summary';
+import { addDays } from '@seaglass/domain/time';
+import { useState, type ReactNode } from 'react';
+import { MoodChart } from '@/components/charts/MoodChart';
+import { DataView } from '@/components/data/DataView';
+import { Card } from '@/components/ui/Card';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
+import type { LiveResult } from '@/hooks/use-live-data';
+import { useLocalTime } from '@/hooks/use-local-time';
+
+const RANGE_OPTIONS = [7, 30, RECORD_DAY_COUNT].map((value) => ({ value, label: `${value} days` }));
+
+interface DailyMoodCardProps {
+  patient: Patient;
+  recentDays: LiveResult<DailyMood[]>;
+}
+
+export function DailyMoodCard({ patient, recentDays }: DailyMoodCardProps): ReactNode {
+  const { today } = useLocalTime(patient.timezone);
+  const [dayCount, setDayCount] = useState(30);
+  const startDate = addDays(today, 1 - dayCount);
+  return (
+    <Card
+      title="Daily mood"
+      accessory={
+        <SegmentedControl
+          label="Mood range"
+          options={RANGE_OPTIONS}
+          value={dayCount}
+          onChange={setDayCount}
+        />
+      }>
+      <DataView result={recentDays} skeletonHeights={[200]}>
+        {(days) =>
+          days.some((day) => day.localDate >= startDate) ? (
+            <MoodChart days={days} startDate={startDate} endDate={today} />
+          ) : (
+            <Text tone="muted" className="py-10 text-center">
+              {`No mood logged in the last ${dayCount} days.`}
+            </Text>
+          )
+        }
+      </DataView>
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { DataView } from '@/components/data/DataView';
+import { Button } from '@/components/ui/Button';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { useLiveData } from '@/hooks/use-live-data';
+import type { PagedLiveData } from '@/stores/core/live-data';
+
+interface HistoryListProps<Item> {
+  history: PagedLiveData<Item>;
+  renderRows: (items: readonly Item[]) => ReactNode[];
+  emptyState: ReactNode;
+}
+
+export function HistoryList<Item>({
+  history,
+  renderRows,
+  emptyState,
+}: HistoryListProps<Item>): ReactNode {
+  return (
+    <DataView result={useLiveData(history)}>
+      {({ items, hasMore }) => (
+        <>
+          {items.length === 0 ? emptyState : <ListGroup>{renderRows(items)}</ListGroup>}
+          {hasMore && (
+            <Button
+              label="Show earlier"
+              variant="secondary"
+              isCompact
+              onPress={history.loadMore}
+              className="self-center"
+            />
+          )}
+        </>
+      )}
+    </DataView>
+  );
+}

@@ -1,0 +1,63 @@
+import { calculateAdherence } from '@seaglass/domain/medication';
+import type { DailyMood } from '@seaglass/domain/mood';
+import { QUESTIONNAIRE_TYPES } from '@seaglass/domain/questionnaire';
+import {
+  DEFAULT_REVIEW_DAY_COUNT,
+  getReviewPeriod,
+  reviewMoods,
+  reviewScores,
+} from '@seaglass/domain/summary';
+import { formatDate } from '@seaglass/domain/time';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { DataView } from '@/components/data/DataView';
+import { Card } from '@/components/ui/Card';
+import { RowContent, type RowContentProps } from '@/components/ui/RowContent';
+import { combineResults, useLiveData, type LiveResult } from '@/hooks/use-live-data';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import type { RecordProps } from './record-props';
+import { describeAdherence, describeMoodReview, describeScoreReview } from './review-facts';
+
+interface ReviewCardProps extends RecordProps {
+  recentDays: LiveResult<DailyMood[]>;
+}
+
+function ReviewFact({ fact }: { fact: RowContentProps | null }): ReactNode {
+  if (!fact) return null;
+  return (
+    <View className="flex-row items-center gap-3">
+      <RowContent {...fact} />
+    </View>
+  );
+}
+
+export function ReviewCard({ patient, summary, record, recentDays }: ReviewCardProps): ReactNode {
+  const period = getReviewPeriod(summary.lastAppointmentAt, patient.timezone, useCurrentTime());
+  const adherence = calculateAdherence(summary.dailyDoseCounts, period.startDate, period.endDate);
+  const result = combineResults({
+    days: recentDays,
+    PHQ9: useLiveData(record.responses.PHQ9),
+    GAD7: useLiveData(record.responses.GAD7),
+  });
+  const title = period.isSinceAppointment
+    ? `Since the last visit, ${formatDate(period.startDate, 'short')}`
+    : `The last ${DEFAULT_REVIEW_DAY_COUNT} days`;
+  return (
+    <Card title={title}>
+      <DataView result={result} skeletonHeights={[44, 44, 44]}>
+        {(data) => (
+          <>
+            {QUESTIONNAIRE_TYPES.map((type) => (
+              <ReviewFact
+                key={type}
+                fact={describeScoreReview(type, reviewScores(type, data[type].items, period))}
+              />
+            ))}
+            <ReviewFact fact={describeMoodReview(reviewMoods(data.days, period))} />
+            <ReviewFact fact={describeAdherence(adherence)} />
+          </>
+        )}
+      </DataView>
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import {
+  createPatientRow,
+  filterPatientRows,
+  getNextPatientSort,
+  searchPatientRows,
+  sortPatientRows,
+  type PatientRow,
+  type PatientSortKey,
+  type PatientSummary,
+} from '@seaglass/domain/summary';
+import { useMemo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { DataTable } from '@/components/portal/DataTable';
+import { Banner } from '@/components/ui/Banner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useAccount } from '@/hooks/use-account';
+import { useLocalTime } from '@/hooks/use-local-time';
+import { usePortalStore } from '@/hooks/use-portal';
+import { createPatientListStore, DEFAULT_PATIENT_LIST_VIEW } from '@/stores/patient-list-store';
+import { listPatientColumns } from './patient-columns';
+import { PatientFilterTabs } from './PatientFilterTabs';
+
+function countFlaggedRows(rows: readonly PatientRow[]): number {
+  return filterPatientRows(rows, 'flagged').length;
+}
+
+export function PatientTable({ summaries }: { summaries: readonly PatientSummary[] }): ReactNode {
+  const { user } = useAccount();
+  const { view } = usePortalStore(createPatientListStore);
+  const { query, filter, sort } = useStore(view);
+  const viewerTime = useLocalTime();
+  const rows = useMemo(
+    () => summaries.map((summary) => createPatientRow(summary, viewerTime.now)),
+    [summaries, viewerTime.now]
+  );
+  const matchingRows = searchPatientRows(rows, query);
+  const visibleRows = sortPatientRows(filterPatientRows(matchingRows, filter), sort);
+  const hiddenFlaggedCount = countFlaggedRows(rows) - countFlaggedRows(visibleRows);
+  const resetAction = {
+    label: 'Show all patients',
+    onPress: () => view.setState(DEFAULT_PATIENT_LIST_VIEW),
+  };
+
+  return (
+    <>
+      <PatientFilterTabs
+        rows={matchingRows}
+        value={filter}
+        onChange={(nextFilter) => view.setState({ filter: nextFilter })}
+      />
+      {hiddenFlaggedCount > 0 && visibleRows.length > 0 && (
+        <Banner
+          tone="warning"
+          icon="flag"
+          message={`This view hides ${hiddenFlaggedCount} ${hiddenFlaggedCount === 1 ? 'patient' : 'patients'} with an open flag.`}
+          action={resetAction}
+        />
+      )}
+      <DataTable
+        label="Patients"
+        columns={listPatientColumns(viewerTime, user.id)}
+        rows={visibleRows}
+        getRowKey={(row) => row.id}
+        getRowHref={(row) => `/expert/patients/${row.id}`}
+        isRowUrgent={(row) => row.openFlags[0]?.source === 'phq9_item9'}
+        sort={sort}
+        onSort={(key) => view.setState({ sort: getNextPatientSort(sort, key as PatientSortKey) })}
+        filterKey={`${filter} ${query}`}
+        emptyState={
+          <EmptyState illustration="search" title="No patient matches" action={resetAction} />
+        }
+      />
+    </>
+  );
+}
