@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
-import { useIsOnline } from '@/hooks/use-app';
+import { useIsOnline } from '@/hooks/use-is-online';
 import type { LiveResult } from '@/hooks/use-live-data';
 import { usePortalLayout } from './use-portal-layout';
 

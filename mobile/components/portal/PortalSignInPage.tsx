@@ -1,13 +1,21 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
 import { SignInForm } from '@/components/sign-in/SignInForm';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
+import { useApp } from '@/hooks/use-app';
+import type { SignOutReason } from '@/stores/core/session';
 import { PortalBrand } from './PortalBrand';
 import { useDocumentTitle } from './use-document-title';
 import { usePortalLayout } from './use-portal-layout';
+
+const SIGN_OUT_NOTICES: Partial<Record<SignOutReason, string>> = {
+  idle: 'You were signed out after 15 minutes without activity.',
+  expired: 'Your session has ended. Please sign in again.',
+};
 
 const HIGHLIGHTS: { icon: IconName; text: string }[] = [
   { icon: 'flag-outline', text: 'Flags reach you as they are raised' },
@@ -39,8 +47,12 @@ function Introduction(): ReactNode {
 }
 
 /** Part of the portal's first bundle, so it imports no router, date library or Firestore. */
-export function PortalSignInPage(formProps: ComponentProps<typeof SignInForm>): ReactNode {
+export function PortalSignInPage(): ReactNode {
   const { isDrawerPermanent: isWide, isNarrow } = usePortalLayout();
+  const { sessionStore } = useApp();
+  const notice = useStore(sessionStore.store, (state) =>
+    state.status === 'signedOut' && state.reason ? SIGN_OUT_NOTICES[state.reason] : undefined
+  );
   useDocumentTitle('Sign in');
   return (
     <View className={isWide ? 'flex-1 flex-row' : 'flex-1'}>
@@ -56,7 +68,13 @@ export function PortalSignInPage(formProps: ComponentProps<typeof SignInForm>): 
             Clinic portal
           </Text>
           <Card isPadded={false} className={isNarrow ? 'p-5' : 'p-7'}>
-            <SignInForm {...formProps} />
+            <SignInForm
+              notice={notice}
+              onRequestCode={({ email, inviteCode }) =>
+                sessionStore.requestCode(email, inviteCode ?? null)
+              }
+              onVerifyCode={sessionStore.signIn}
+            />
           </Card>
           <Text variant="label" weight="normal" tone="muted">
             For experts and admins. Patients use the Seaglass app on their phone.
