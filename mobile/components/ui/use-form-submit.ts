@@ -2,7 +2,7 @@ import { AppError, getErrorMessage } from '@seaglass/domain/core';
 import { useRef } from 'react';
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
-interface FormSubmission {
+export interface FormSubmission {
   submit: () => void;
   isSubmitting: boolean;
   /** A failure that belongs to no field. Show it in a Banner. */

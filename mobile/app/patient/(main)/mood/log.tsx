@@ -1,0 +1,1 @@
+export { MoodLogScreen as default } from '@/components/mood/MoodLogScreen';

@@ -1,0 +1,1 @@
+export { QuestionnaireListScreen as default } from '@/components/questionnaire/QuestionnaireListScreen';
