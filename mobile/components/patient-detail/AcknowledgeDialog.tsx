@@ -14,6 +14,8 @@ const noteSchema = acknowledgeRiskFlagContract.input.pick({ note: true });
 
 interface AcknowledgeDialogProps {
   flag: RiskFlag;
+  /** False once the flag has been acknowledged. The server keeps only the first note. */
+  isFlagOpen: boolean;
   patientName: string;
   initialNote: string | null;
   onSubmit: (note: string | null) => Promise<void>;
@@ -23,6 +25,7 @@ interface AcknowledgeDialogProps {
 
 export function AcknowledgeDialog({
   flag,
+  isFlagOpen,
   patientName,
   initialNote,
   onSubmit,
@@ -33,6 +36,7 @@ export function AcknowledgeDialog({
     defaultValues: { note: initialNote },
   });
   const { submit, isSubmitting, formError } = useFormSubmit(form, ({ note }) => onSubmit(note));
+  const isSuperseded = !isFlagOpen && !isSubmitting;
   return (
     <ConfirmDialog
       isOpen
@@ -40,7 +44,10 @@ export function AcknowledgeDialog({
       message={`${flag.detail}. Acknowledging closes the flag and stops its alerts. It stays in the history, with your name.`}
       confirmLabel="Acknowledge flag"
       isLoading={isSubmitting}
-      error={formError}
+      isConfirmDisabled={isSuperseded}
+      error={
+        isSuperseded ? 'This flag has already been acknowledged. See the Flags tab.' : formError
+      }
       onConfirm={submit}
       onCancel={() => onCancel(form.getValues('note'))}>
       <FormTextField

@@ -38,6 +38,7 @@ export function OpenFlagList({ patient, summary, record }: RecordProps): ReactNo
       {selectedFlag && (
         <AcknowledgeDialog
           flag={selectedFlag}
+          isFlagOpen={summary.openFlags.some(({ id }) => id === selectedFlag.id)}
           patientName={patient.displayName}
           initialNote={unsentNotes[selectedFlag.id] ?? null}
           onSubmit={async (note) => {
