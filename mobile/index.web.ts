@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 
+import { browserPushGateway } from '@/adapters/browser-push-gateway';
 import { createAppDependencies } from '@/bootstrap/create-app-dependencies';
 import { registerPortal } from '@/bootstrap/register-portal';
 import { buildSettings } from '@/constants/settings';
@@ -9,6 +10,7 @@ const { firebaseApp, dependencies } = createAppDependencies({
   settings: buildSettings,
   storage: AsyncStorage,
   authPersistence: browserLocalPersistence,
+  pushGateway: browserPushGateway,
 });
 
 registerPortal(dependencies, async () => {

@@ -8,6 +8,7 @@ import { createServerClient } from '@/adapters/firestore-server-client';
 import { createAppDependencies } from '@/bootstrap/create-app-dependencies';
 import { registerPatientApp } from '@/bootstrap/register-patient-app';
 
+import { createFakeClientPushGateway } from '../fakes/fake-client-push-gateway';
 import { connectDevStack } from './connect-dev-stack';
 import { previewDialer } from './preview-dialer';
 import { devAppSettings } from './settings';
@@ -19,6 +20,7 @@ export function startPatientPreview(): void {
     // A browser has no keychain, so the device key lies beside the data.
     storage: createEncryptedStorage(AsyncStorage, AsyncStorage, cipher),
     authPersistence: browserLocalPersistence,
+    pushGateway: createFakeClientPushGateway(),
   });
   const { clock } = connectDevStack(firebaseApp, '127.0.0.1');
   const server = createServerClient(getFirestore(firebaseApp), dependencies.call);

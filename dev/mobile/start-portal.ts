@@ -5,6 +5,7 @@ import { createAppDependencies } from '@/bootstrap/create-app-dependencies';
 import { registerPortal } from '@/bootstrap/register-portal';
 import { createPortalDependencies, openPortal } from '@/bootstrap/signed-in-portal';
 
+import { createFakeClientPushGateway } from '../fakes/fake-client-push-gateway';
 import { connectDevStack } from './connect-dev-stack';
 import { devAppSettings } from './settings';
 
@@ -13,6 +14,7 @@ export function startPortal(): void {
     settings: devAppSettings,
     storage: AsyncStorage,
     authPersistence: browserLocalPersistence,
+    pushGateway: createFakeClientPushGateway(),
   });
   const appDependencies = { ...app.dependencies, ...connectDevStack(app.firebaseApp, '127.0.0.1') };
   const dependencies = {

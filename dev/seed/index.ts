@@ -1,5 +1,6 @@
 import type { BackendContext } from '../../backend/src/core';
 import { seedAccounts } from './accounts-seed';
+import { seedAppointments } from './appointment-seed';
 import { seedHistory } from './history-seed';
 import { seedPointsBalances } from './points-seed';
 
@@ -7,5 +8,6 @@ import { seedPointsBalances } from './points-seed';
 export async function seedClinic(context: BackendContext): Promise<void> {
   const clinic = await seedAccounts(context);
   await seedHistory(context, clinic);
+  await seedAppointments(context, clinic);
   await seedPointsBalances(context, clinic);
 }

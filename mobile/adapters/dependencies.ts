@@ -8,6 +8,7 @@ import type { Device } from './device';
 import type { Dialer } from './dialer';
 import type { KeyValueStorage } from './key-value-storage';
 import type { Network } from './network';
+import type { PushGateway } from './push-gateway';
 import type { CallFunction, ServerClient } from './server-client';
 
 /** What both the phone app and the portal need, from before sign-in. */
@@ -17,6 +18,7 @@ export interface AppDependencies {
   network: Network;
   device: Device;
   auth: AuthClient;
+  pushGateway: PushGateway;
   call: CallFunction;
   /** Encrypted on the phone. In the portal it is `localStorage` and holds no patient data. */
   storage: KeyValueStorage;

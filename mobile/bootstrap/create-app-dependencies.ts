@@ -9,23 +9,24 @@ import type { AppDependencies } from '@/adapters/dependencies';
 import { device } from '@/adapters/device';
 import type { KeyValueStorage } from '@/adapters/key-value-storage';
 import { createNetwork } from '@/adapters/network';
+import type { PushGateway } from '@/adapters/push-gateway';
 import type { AppSettings } from '@/constants/settings-schema';
 
 export interface AppOptions {
   settings: AppSettings;
   storage: KeyValueStorage;
   authPersistence: Persistence;
+  pushGateway: PushGateway;
 }
 
 /** Imports neither Firestore nor the router, which the portal loads after its sign-in page. */
-export function createAppDependencies({ settings, storage, authPersistence }: AppOptions): {
+export function createAppDependencies({ authPersistence, ...options }: AppOptions): {
   firebaseApp: FirebaseApp;
   dependencies: AppDependencies;
 } {
-  const firebaseApp = initializeApp(settings.firebase);
+  const firebaseApp = initializeApp(options.settings.firebase);
   const dependencies: AppDependencies = {
-    settings,
-    storage,
+    ...options,
     device,
     clock: systemClock,
     network: createNetwork(),

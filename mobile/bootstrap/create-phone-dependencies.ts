@@ -8,6 +8,7 @@ import type { PatientDependencies } from '@/adapters/dependencies';
 import { dialer } from '@/adapters/dialer';
 import { createEncryptedStorage } from '@/adapters/encrypted-storage';
 import { createServerClient } from '@/adapters/firestore-server-client';
+import { phonePushGateway } from '@/adapters/phone-push-gateway';
 import { secureStorage } from '@/adapters/secure-storage';
 import type { AppSettings } from '@/constants/settings-schema';
 
@@ -20,7 +21,12 @@ export function createPhoneDependencies(settings: AppSettings): {
 } {
   const storage = createEncryptedStorage(AsyncStorage, secureStorage, cipher);
   const authPersistence = getReactNativePersistence(storage);
-  const app = createAppDependencies({ settings, storage, authPersistence });
+  const app = createAppDependencies({
+    settings,
+    storage,
+    authPersistence,
+    pushGateway: phonePushGateway,
+  });
   const dependencies: PatientDependencies = {
     ...app.dependencies,
     server: createServerClient(getFirestore(app.firebaseApp), app.dependencies.call),

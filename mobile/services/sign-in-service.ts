@@ -8,6 +8,7 @@ const INSTALLATION_ID_KEY = 'seaglass/installationId';
 
 /** Stored beside Firebase's own session, which is not readable until a network request settles. */
 export interface SessionRecord {
+  signedInAt: number;
   userId: string;
   role: Role;
 }
@@ -21,11 +22,13 @@ export interface SignInService {
 }
 
 export function createSignInService(
-  { auth, call, device, storage }: AppDependencies,
+  { auth, call, clock, device, storage }: AppDependencies,
   clientType: ClientType
 ): SignInService {
   // A code works once, so a retry after a later step has failed reuses the token that it gave.
-  let verification: (SessionRecord & { email: string; code: string; token: string }) | undefined;
+  let verification:
+    | (Omit<SessionRecord, 'signedInAt'> & { email: string; code: string; token: string })
+    | undefined;
 
   async function getInstallationId(): Promise<string> {
     const storedId = await storage.getItem(INSTALLATION_ID_KEY);
@@ -52,8 +55,9 @@ export function createSignInService(
       }
       const { token, userId, role } = verification;
       await auth.signIn(token);
-      await storage.setItem(SESSION_KEY, JSON.stringify({ userId, role }));
-      return { userId, role };
+      const record = { userId, role, signedInAt: clock.getCurrentTime() };
+      await storage.setItem(SESSION_KEY, JSON.stringify(record));
+      return record;
     },
     async signOut(userId) {
       verification = undefined;

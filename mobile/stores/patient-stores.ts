@@ -1,14 +1,22 @@
 import type { PatientDependencies } from '@/adapters/dependencies';
 
+import { type AppointmentStore, createAppointmentStore } from './appointment-store';
 import type { PatientContext } from './core/patient-context';
 import type { Session } from './core/session';
 import { type MoodStore, createMoodStore } from './mood-store';
+import { type MessageStore, createMessageStore } from './message-store';
+import { type NotificationStore, createNotificationStore } from './notification-store';
 import { openPatientContext } from './open-patient-context';
+import { type SupportStore, createSupportStore } from './support-store';
 import { type QuestionnaireStore, createQuestionnaireStore } from './questionnaire-store';
 
 /** One patient's stores, created at sign-in and dropped at sign-out. */
 export interface PatientStores extends PatientContext {
+  appointment: AppointmentStore;
   mood: MoodStore;
+  message: MessageStore;
+  notification: NotificationStore;
+  support: SupportStore;
   questionnaire: QuestionnaireStore;
 }
 
@@ -21,6 +29,10 @@ export async function openPatientStores(
   const questionnaire = createQuestionnaireStore(context);
   const stores: PatientStores = {
     ...context,
+    appointment: createAppointmentStore(context),
+    message: createMessageStore(context),
+    notification: createNotificationStore(context),
+    support: createSupportStore(context),
     mood,
     questionnaire,
   };

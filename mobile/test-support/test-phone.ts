@@ -16,6 +16,7 @@ import {
   buildUser,
   defaultClinicConfig,
 } from '../../dev/builders/accounts';
+import { createFakeClientPushGateway } from '../../dev/fakes/fake-client-push-gateway';
 import { createFakeClock } from '../../dev/fakes/fake-clock';
 import { createMemoryStorage } from '../../dev/mobile/fakes/memory-storage';
 import { devAppSettings } from '../../dev/mobile/settings';
@@ -84,6 +85,7 @@ export function createTestPhone({
     call: server.call,
     auth: createStubAuth(),
     cipher: nodeCipher,
+    pushGateway: createFakeClientPushGateway(),
     storage: createEncryptedStorage(asyncStorage, createMemoryStorage(), nodeCipher),
     device: {
       getTimezone: jest.fn(() => user.timezone),

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { AppointmentsCareRow } from '@/components/appointment/AppointmentsCareRow';
 import { PatientScreen } from '@/components/layout/PatientScreen';
+import { MessagesRow } from '@/components/message/MessagesRow';
+import { QuestionnairesLinkRow } from '@/components/questionnaire/QuestionnairesLinkRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 
 import { ExpertCard } from './ExpertCard';
@@ -9,7 +12,11 @@ export function CareScreen(): ReactNode {
   return (
     <PatientScreen title="Care" header="large">
       <ExpertCard />
-      <ListGroup></ListGroup>
+      <ListGroup>
+        <MessagesRow />
+        <AppointmentsCareRow />
+        <QuestionnairesLinkRow />
+      </ListGroup>
     </PatientScreen>
   );
 }

@@ -1,18 +1,44 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { NextAppointmentRow } from '@/components/appointment/NextAppointmentRow';
 import { PatientScreen } from '@/components/layout/PatientScreen';
+import { NotificationBell } from '@/components/notification/NotificationBell';
+import { PhonePushCard } from '@/components/notification/PhonePushCard';
+import { SupportCard } from '@/components/notification/SupportCard';
 import { UnsentBanner } from '@/components/outbox/UnsentBanner';
+import { QuestionnaireRow } from '@/components/questionnaire/QuestionnaireRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Logo } from '@/components/ui/Logo';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+
+import { HomeHero } from './HomeHero';
+
+function Wordmark(): ReactNode {
+  return (
+    <View className="shrink flex-row items-center gap-1.5">
+      <Logo />
+      <Text variant="title" headingLevel={1} numberOfLines={1} className="shrink">
+        Seaglass
+      </Text>
+    </View>
+  );
+}
 
 export function HomeScreen(): ReactNode {
   return (
-    <PatientScreen title="Seaglass" header="large">
+    <PatientScreen header="large" headerLeft={<Wordmark />} headerRight={<NotificationBell />}>
       <UnsentBanner />
+      <HomeHero />
+      <SupportCard />
       <SectionLabel>Up next</SectionLabel>
-      <ListGroup></ListGroup>
+      <ListGroup>
+        <QuestionnaireRow type="PHQ9" isPendingOnly />
+        <QuestionnaireRow type="GAD7" isPendingOnly />
+        <NextAppointmentRow />
+      </ListGroup>
+      <PhonePushCard />
     </PatientScreen>
   );
 }

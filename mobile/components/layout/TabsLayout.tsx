@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useUnreadMessageCount } from '@/components/message/use-unread-message-count';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/components/ui/use-theme-colors';
@@ -20,6 +21,7 @@ const TABS: { name: string; title: string; icon: IconName; focusedIcon: IconName
 export function TabsLayout(): ReactNode {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
+  const badgeCounts: Record<string, number> = { care: useUnreadMessageCount() };
   const tabBarStyle = {
     height: TAB_BAR_HEIGHT + insets.bottom,
     backgroundColor: colors.surface,
@@ -33,7 +35,11 @@ export function TabsLayout(): ReactNode {
           name={name}
           options={{
             title,
-            tabBarAccessibilityLabel: title,
+            tabBarAccessibilityLabel: badgeCounts[name]
+              ? `${title}, ${badgeCounts[name]} unread`
+              : title,
+            tabBarBadge: badgeCounts[name] || undefined,
+            tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors.onPrimary },
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? focusedIcon : icon}

@@ -9,6 +9,7 @@ export type SessionTask = (reason: SignOutReason) => void | Promise<void>;
 export interface Session {
   userId: string;
   role: Role;
+  signedInAt: number;
   /** Identifies this app installation or browser. It outlives the session. */
   installationId: string;
   signOut(reason: SignOutReason): Promise<void>;
