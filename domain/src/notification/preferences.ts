@@ -11,11 +11,19 @@ export type NotificationPreferences = Partial<
   Record<NotificationKind, Record<NotificationChannel, boolean>>
 >;
 
-export const NOTIFICATION_KINDS_BY_ROLE: Record<Role, NotificationKind[]> = {
+const KINDS_BY_ROLE: Record<Role, NotificationKind[]> = {
   patient: ['message', 'appointment', 'medication', 'care_team'],
   expert: ['risk_flag', 'message', 'appointment', 'care_team'],
   admin: ['risk_flag', 'care_team'],
 };
+
+/** Lists the kinds that `role` can receive on `channel`. A medication change is never e-mailed. */
+export function listNotificationKinds(
+  role: Role,
+  channel: NotificationChannel
+): NotificationKind[] {
+  return KINDS_BY_ROLE[role].filter((kind) => channel === 'push' || kind !== 'medication');
+}
 
 export function isKindMandatory(kind: NotificationKind): boolean {
   return kind === 'risk_flag';

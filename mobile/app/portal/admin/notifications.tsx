@@ -1,0 +1,1 @@
+export { StaffNotificationsPage as default } from '@/components/notification/StaffNotificationsPage';

@@ -1,0 +1,1 @@
+export { ExpertNotificationsPage as default } from '@/components/notification/StaffNotificationsPage';

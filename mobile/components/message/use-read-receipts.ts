@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type Message, listUnreadMessages } from '@seaglass/domain/message';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useAccount } from '@/hooks/use-account';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useCurrentTime } from '@/hooks/use-current-time';
+
+/** Marks the other side's `messages` read while they are on screen, and never in the background. */
+export function useReadReceipts(
+  messages: readonly Message[],
+  markRead: (lastReceivedAt: number) => Promise<unknown>
+): void {
+  const unreadMessages = listUnreadMessages(messages, useAccount().user.id);
+  const lastReceivedAt = Math.max(0, ...unreadMessages.map(({ receivedAt }) => receivedAt));
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  // It changes on a return to the foreground and on a timer, which also retries a failed call.
+  const now = useCurrentTime();
+
+  useEffect(() => {
+    const isVisible = isFocused && AppState.currentState !== 'background';
+    if (lastReceivedAt > 0 && isVisible && isOnline)
+      markRead(lastReceivedAt).catch(() => undefined);
+  }, [lastReceivedAt, isFocused, isOnline, now, markRead]);
+}

@@ -1,0 +1,8 @@
+import { listUnreadMessages } from '@seaglass/domain/message';
+import { useLiveData } from '@/hooks/use-live-data';
+import { usePatientStores } from '@/hooks/use-patient';
+
+export function useUnreadMessageCount(): number {
+  const { message, patientId } = usePatientStores();
+  return listUnreadMessages(useLiveData(message.thread).data?.items ?? [], patientId).length;
+}

@@ -1,0 +1,34 @@
+import { getErrorReason, getPatientCollectionPath } from '@seaglass/domain/core';
+import { type Message, markMessagesReadContract } from '@seaglass/domain/message';
+import type { Observer, ServerClient, Unsubscribe } from '@/adapters/server-client';
+
+export const MESSAGE_PAGE_SIZE = 30;
+
+export interface MessageService {
+  subscribeToMessages(limit: number, observer: Observer<Message[]>): Unsubscribe;
+  /** Sending one message again changes nothing. */
+  sendMessage(message: Message): Promise<void>;
+  markRead(lastReceivedAt: number): Promise<unknown>;
+}
+
+export function createMessageService(server: ServerClient, patientId: string): MessageService {
+  const path = getPatientCollectionPath(patientId, 'messages');
+  return {
+    subscribeToMessages: (limit, observer) =>
+      server.subscribeToQuery({ path, orderBy: [['receivedAt', 'desc']], limit }, observer),
+    async sendMessage(message) {
+      const messagePath = `${path}/${message.id}`;
+      try {
+        await server.setDocument(messagePath, message);
+      } catch (error) {
+        // The rules deny a replay once the server has set `receivedAt` or `readAt`.
+        const isReplay =
+          getErrorReason(error) === 'permission_denied' &&
+          (await server.getDocument(messagePath)) !== null;
+        if (!isReplay) throw error;
+      }
+    },
+    markRead: (lastReceivedAt) =>
+      server.call(markMessagesReadContract, { patientId, lastReceivedAt }),
+  };
+}
