@@ -13,8 +13,8 @@ function createNodeProject(displayName, testMatch, setupFiles) {
     moduleNameMapper,
     modulePathIgnorePatterns,
     transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-    // web-push ships only ES modules.
-    transformIgnorePatterns: ['/node_modules/(?!web-push/)'],
+    // web-push and its nested dependencies ship only ES modules.
+    transformIgnorePatterns: ['^(?!.*/node_modules/web-push/).*/node_modules/'],
   };
 }
 

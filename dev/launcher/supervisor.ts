@@ -1,0 +1,74 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+
+import { rootDirectory } from './stack';
+
+export interface Command {
+  name: string;
+  executable: string;
+  args: string[];
+  cwd?: string;
+  env?: Record<string, string>;
+}
+
+const STOP_TIMEOUT_MS = 60_000;
+const children = new Set<ChildProcess>();
+let isStopping = false;
+
+/** Each child leads a process group, so Ctrl-C reaches it once, and only through `shutDown`. */
+function spawnChild({ executable, args, cwd = rootDirectory, env }: Command): ChildProcess {
+  const child = spawn(executable, args, {
+    cwd,
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'inherit', 'inherit'],
+    detached: true,
+  });
+  children.add(child);
+  child.once('close', () => children.delete(child));
+  return child;
+}
+
+async function stopChild(child: ChildProcess): Promise<void> {
+  const { pid } = child;
+  if (pid === undefined) return;
+  const timeout = setTimeout(() => process.kill(-pid, 'SIGKILL'), STOP_TIMEOUT_MS);
+  process.kill(-pid, 'SIGINT');
+  await once(child, 'close');
+  clearTimeout(timeout);
+}
+
+/** Stops every child process and exits. The first call decides the exit code. */
+export async function shutDown(exitCode: number): Promise<void> {
+  if (isStopping) return;
+  isStopping = true;
+  await Promise.allSettled([...children].map(stopChild));
+  process.exit(exitCode);
+}
+
+function reportFailure(error: unknown): void {
+  if (!isStopping) console.error(`\n${error instanceof Error ? error.message : String(error)}`);
+  void shutDown(1);
+}
+
+/** Starts a server. Everything stops if it exits. */
+export function startServer(command: Command): void {
+  spawnChild(command).once('close', (code) => {
+    reportFailure(new Error(`${command.name} exited with code ${code}.`));
+  });
+}
+
+/** Runs a command to its end, and rejects unless it exits with code 0. */
+export async function runCommand(command: Command): Promise<void> {
+  if (isStopping) throw new Error(`${command.name} was cancelled.`);
+  const [code] = await once(spawnChild(command), 'close');
+  if (code !== 0) throw new Error(`${command.name} failed with code ${code}.`);
+}
+
+/** Runs a script's `main`, and leaves no child process behind after a failure or a signal. */
+export function supervise(main: () => Promise<void>, signalExitCode = 130): void {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => void shutDown(signalExitCode));
+  }
+  process.on('uncaughtException', reportFailure);
+  main().catch(reportFailure);
+}

@@ -1,0 +1,35 @@
+import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+
+import { urls } from '../../dev/urls';
+
+export const patientOptions: BrowserContextOptions = {
+  baseURL: urls.patient,
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+};
+
+export const portalOptions: BrowserContextOptions = {
+  baseURL: urls.portal,
+  viewport: { width: 1360, height: 860 },
+};
+
+/** Opens a blank page in a browser context of its own, like a new device. */
+export async function openPage(browser: Browser, options: BrowserContextOptions): Promise<Page> {
+  const context = await browser.newContext({
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    ...options,
+  });
+  // Left unconnected, so that an edit during a test does not make Metro reload the page.
+  await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
+  context.on('weberror', (webError) => console.error('Uncaught in the page:', webError.error()));
+  return context.newPage();
+}
+
+export async function goOffline(page: Page): Promise<void> {
+  await page.context().setOffline(true);
+}
+
+export async function goOnline(page: Page): Promise<void> {
+  await page.context().setOffline(false);
+}
