@@ -105,3 +105,12 @@ export function createStoppedMedication(
 export function isMedicationCurrent(medication: Medication, today: string): boolean {
   return medication.active && medication.lastDate >= today;
 }
+
+/** Stopped medications come last. The others are ordered by their first time of day and name. */
+export function sortMedications(medications: readonly Medication[]): Medication[] {
+  const getSortKey = ({ active, timesOfDay, name }: Medication): string =>
+    `${active ? 0 : 1} ${timesOfDay[0] ?? '24:00'} ${name}`;
+  return [...medications].sort((first, second) =>
+    getSortKey(first).localeCompare(getSortKey(second))
+  );
+}

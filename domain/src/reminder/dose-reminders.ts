@@ -3,6 +3,9 @@ import { type DoseLog, type DoseState, canRecordDose, listDoses } from '../medic
 import { addDays, getLocalDate, listDates } from '../time';
 import { type Reminder, getDoseReminder, getReminderOffset } from './reminder';
 
+/** Half a day separates a daily reminder from the previous and the next one. */
+export const MAX_REMINDER_AGE_MS = 12 * HOUR_MS;
+
 export interface DoseReminderState extends DoseState {
   reminders: Reminder[];
 }
@@ -37,7 +40,7 @@ export function listRemindedDoses(
   const deliveryDate = getLocalDate(deliveredAt, state.timezone);
   return listDoseReminders(state, listDates(addDays(deliveryDate, -1), addDays(deliveryDate, 1)))
     .filter((reminder) => reminder.localTime === localTime)
-    .filter(({ remindAt }) => Math.abs(remindAt - deliveredAt) < 12 * HOUR_MS)
+    .filter(({ remindAt }) => Math.abs(remindAt - deliveredAt) < MAX_REMINDER_AGE_MS)
     .map(({ dose }) => dose)
     .filter((dose) => dose.version < deliveredAt && canRecordDose(dose, state.now));
 }

@@ -2,9 +2,9 @@ import { groupBy } from '../core';
 import type { QuestionnaireType } from '../questionnaire';
 import { addDays, countDaysBetween, getLocalDate, getTimestamp, listDates } from '../time';
 import { type Occurrence, PLANNED_DAY_COUNT, chooseTriggers } from './choose-triggers';
-import { type DoseReminderState, listDoseReminders } from './dose-reminders';
+import { type DoseReminderState, MAX_REMINDER_AGE_MS, listDoseReminders } from './dose-reminders';
 import { getRoutineReminder } from './reminder';
-import type { ReminderNotification } from './reminder-notification';
+import { type ReminderNotification, getSnoozeId } from './reminder-notification';
 
 /** iOS keeps 64 pending notifications. Four stay free for snoozes. */
 const MAX_PLANNED_COUNT = 60;
@@ -66,4 +66,12 @@ export function planReminders(input: ReminderPlanInput): ReminderNotification[] 
     ...listQuestionnaireOccurrences(input, localDates),
   ];
   return chooseTriggers(occurrences, { deviceTimezone, now, maxCount: MAX_PLANNED_COUNT });
+}
+
+/** A snooze stays scheduled only while one of its doses is open and unrecorded. */
+export function listOpenSnoozeIds(state: DoseReminderState): string[] {
+  const today = getLocalDate(state.now, state.timezone);
+  return listDoseReminders(state, listDates(addDays(today, -1), addDays(today, 1)))
+    .filter(({ remindAt }) => remindAt <= state.now && state.now - remindAt < MAX_REMINDER_AGE_MS)
+    .map(({ localTime }) => getSnoozeId(localTime));
 }

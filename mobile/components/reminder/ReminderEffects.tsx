@@ -1,0 +1,9 @@
+import { useReminderTaps } from './use-reminder-taps';
+import { useReminderSchedule } from './use-reminder-schedule';
+
+/** Mount it once, beside the navigator of the signed-in screens. */
+export function ReminderEffects(): null {
+  useReminderSchedule();
+  useReminderTaps();
+  return null;
+}
