@@ -144,18 +144,21 @@ service cloud.firestore {
         && data.enabled is bool;
     }
 
-    function isContactAt(contacts, index) {
-      return contacts.size() <= index || (
-        contacts[index].size() == 2
-        && isText(contacts[index].name, 100)
-        && isOptionalText(contacts[index].phone, 30)
-      );
+    // A request may evaluate 1,000 expressions. With isText, a full safety plan would exceed that.
+    function isContact(contact) {
+      return contact.size() == 2
+        && contact.name.matches('.{1,100}')
+        && (contact.phone == null || contact.phone.matches('.{1,30}'));
     }
 
     function isContactList(value) {
-      return value is list && value.size() <= 5
-        && isContactAt(value, 0) && isContactAt(value, 1) && isContactAt(value, 2)
-        && isContactAt(value, 3) && isContactAt(value, 4);
+      let count = value.size();
+      return value is list && count <= 5
+        && (count < 1 || isContact(value[0]))
+        && (count < 2 || isContact(value[1]))
+        && (count < 3 || isContact(value[2]))
+        && (count < 4 || isContact(value[3]))
+        && (count < 5 || isContact(value[4]));
     }
 
     function isSafetyPlan(data) {
@@ -238,10 +241,9 @@ service cloud.firestore {
 
       match /journalEntries/{entryId} {
         allow read, delete: if isPatient(patientId);
-        allow create: if isOwnWrite(entryId) && isJournalEntry(request.resource.data);
-        allow update: if isOwnWrite(entryId)
-          && isJournalEntry(request.resource.data)
-          && (isNextRevision() || isReplay());
+        allow create, update: if isOwnWrite(entryId)
+          && (resource == null || isNextRevision() || isReplay())
+          && isJournalEntry(request.resource.data);
       }
 
       match /reminders/{reminderId} {
@@ -252,10 +254,9 @@ service cloud.firestore {
       match /safetyPlans/{planId} {
         allow read: if isPatient(patientId)
           || (isExpertOf(patientId) && getPatient(patientId).isSafetyPlanShared);
-        allow create: if isOwnWrite(planId) && isSafetyPlan(request.resource.data);
-        allow update: if isOwnWrite(planId)
-          && isSafetyPlan(request.resource.data)
-          && (isNextRevision() || isReplay());
+        allow create, update: if isOwnWrite(planId)
+          && (resource == null || isNextRevision() || isReplay())
+          && isSafetyPlan(request.resource.data);
         allow delete: if isPatient(patientId);
       }
 
@@ -321,6 +322,7 @@ service cloud.firestore {
       allow read: if hasRole('patient') && resource.data.patientId == request.auth.uid;
       allow read: if hasRole('expert') && resource.data.expertId == request.auth.uid;
       allow read: if hasRole('admin');
+      allow get: if resource == null && hasSession();
 
       function getAppointment() {
         return get(/databases/$(database)/documents/appointments/$(appointmentId)).data;
