@@ -9,7 +9,9 @@ import { createAppDependencies } from '@/bootstrap/create-app-dependencies';
 import { registerPatientApp } from '@/bootstrap/register-patient-app';
 
 import { createFakeClientPushGateway } from '../fakes/fake-client-push-gateway';
+import { browserDateTimePicker } from './browser-date-time-picker';
 import { connectDevStack } from './connect-dev-stack';
+import { createFakeLocalNotifications } from './fakes/fake-local-notifications';
 import { previewDialer } from './preview-dialer';
 import { devAppSettings } from './settings';
 
@@ -30,5 +32,7 @@ export function startPatientPreview(): void {
     server,
     cipher,
     dialer: previewDialer,
+    dateTimePicker: browserDateTimePicker,
+    localNotifications: createFakeLocalNotifications(),
   });
 }

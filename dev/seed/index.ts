@@ -2,6 +2,9 @@ import type { BackendContext } from '../../backend/src/core';
 import { seedAccounts } from './accounts-seed';
 import { seedAppointments } from './appointment-seed';
 import { seedHistory } from './history-seed';
+import { seedMessages } from './message-seed';
+import { seedAlerts } from './notification-seed';
+import { seedMedications } from './medication-seed';
 import { seedPointsBalances } from './points-seed';
 
 /** Fills an empty database. Triggers must be off, because each seed writes its own derived data. */
@@ -9,5 +12,8 @@ export async function seedClinic(context: BackendContext): Promise<void> {
   const clinic = await seedAccounts(context);
   await seedHistory(context, clinic);
   await seedAppointments(context, clinic);
+  await seedMessages(context, clinic);
+  await seedAlerts(context, clinic);
+  await seedMedications(context, clinic);
   await seedPointsBalances(context, clinic);
 }

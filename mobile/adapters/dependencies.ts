@@ -4,9 +4,11 @@ import type { AppSettings } from '@/constants/settings-schema';
 
 import type { AuthClient } from './auth-client';
 import type { Cipher } from './cipher';
+import type { DateTimePicker } from './date-time-picker';
 import type { Device } from './device';
 import type { Dialer } from './dialer';
 import type { KeyValueStorage } from './key-value-storage';
+import type { LocalNotifications } from './local-notifications';
 import type { Network } from './network';
 import type { PushGateway } from './push-gateway';
 import type { CallFunction, ServerClient } from './server-client';
@@ -27,6 +29,8 @@ export interface AppDependencies {
 /** The adapters whose implementation needs a phone. */
 export interface PhoneAdapters {
   dialer: Dialer;
+  dateTimePicker: DateTimePicker;
+  localNotifications: LocalNotifications;
 }
 
 export interface PatientDependencies extends AppDependencies, PhoneAdapters {

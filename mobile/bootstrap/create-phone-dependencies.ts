@@ -7,7 +7,9 @@ import { cipher } from '@/adapters/cipher';
 import type { PatientDependencies } from '@/adapters/dependencies';
 import { dialer } from '@/adapters/dialer';
 import { createEncryptedStorage } from '@/adapters/encrypted-storage';
+import { createExpoLocalNotifications } from '@/adapters/expo-local-notifications';
 import { createServerClient } from '@/adapters/firestore-server-client';
+import { nativeDateTimePicker } from '@/adapters/native-date-time-picker';
 import { phonePushGateway } from '@/adapters/phone-push-gateway';
 import { secureStorage } from '@/adapters/secure-storage';
 import type { AppSettings } from '@/constants/settings-schema';
@@ -32,6 +34,8 @@ export function createPhoneDependencies(settings: AppSettings): {
     server: createServerClient(getFirestore(app.firebaseApp), app.dependencies.call),
     cipher,
     dialer,
+    dateTimePicker: nativeDateTimePicker,
+    localNotifications: createExpoLocalNotifications(),
   };
   return { firebaseApp: app.firebaseApp, dependencies };
 }

@@ -6,7 +6,9 @@ import type { Session } from './core/session';
 import { type MoodStore, createMoodStore } from './mood-store';
 import { type MessageStore, createMessageStore } from './message-store';
 import { type NotificationStore, createNotificationStore } from './notification-store';
+import { type MedicationStore, createMedicationStore } from './medication-store';
 import { openPatientContext } from './open-patient-context';
+import { type ReminderStore, createReminderStore } from './reminder-store';
 import { type SupportStore, createSupportStore } from './support-store';
 import { type QuestionnaireStore, createQuestionnaireStore } from './questionnaire-store';
 
@@ -14,6 +16,8 @@ import { type QuestionnaireStore, createQuestionnaireStore } from './questionnai
 export interface PatientStores extends PatientContext {
   appointment: AppointmentStore;
   mood: MoodStore;
+  medication: MedicationStore;
+  reminder: ReminderStore;
   message: MessageStore;
   notification: NotificationStore;
   support: SupportStore;
@@ -29,6 +33,8 @@ export async function openPatientStores(
   const questionnaire = createQuestionnaireStore(context);
   const stores: PatientStores = {
     ...context,
+    medication: createMedicationStore(context),
+    reminder: createReminderStore(context),
     appointment: createAppointmentStore(context),
     message: createMessageStore(context),
     notification: createNotificationStore(context),

@@ -9,6 +9,7 @@ import {
 import { createStore } from 'zustand';
 
 import { createEncryptedStorage } from '@/adapters/encrypted-storage';
+import { nativeDateTimePicker } from '@/adapters/native-date-time-picker';
 
 import {
   buildPatient,
@@ -18,6 +19,7 @@ import {
 } from '../../dev/builders/accounts';
 import { createFakeClientPushGateway } from '../../dev/fakes/fake-client-push-gateway';
 import { createFakeClock } from '../../dev/fakes/fake-clock';
+import { createFakeLocalNotifications } from '../../dev/mobile/fakes/fake-local-notifications';
 import { createMemoryStorage } from '../../dev/mobile/fakes/memory-storage';
 import { devAppSettings } from '../../dev/mobile/settings';
 import { nodeCipher } from './node-cipher';
@@ -85,6 +87,8 @@ export function createTestPhone({
     call: server.call,
     auth: createStubAuth(),
     cipher: nodeCipher,
+    dateTimePicker: nativeDateTimePicker,
+    localNotifications: createFakeLocalNotifications(),
     pushGateway: createFakeClientPushGateway(),
     storage: createEncryptedStorage(asyncStorage, createMemoryStorage(), nodeCipher),
     device: {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppointmentsCareRow } from '@/components/appointment/AppointmentsCareRow';
 import { PatientScreen } from '@/components/layout/PatientScreen';
+import { MedicationsRow } from '@/components/medication/MedicationsRow';
 import { MessagesRow } from '@/components/message/MessagesRow';
 import { QuestionnairesLinkRow } from '@/components/questionnaire/QuestionnairesLinkRow';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -15,6 +16,7 @@ export function CareScreen(): ReactNode {
       <ListGroup>
         <MessagesRow />
         <AppointmentsCareRow />
+        <MedicationsRow />
         <QuestionnairesLinkRow />
       </ListGroup>
     </PatientScreen>

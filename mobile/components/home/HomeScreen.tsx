@@ -3,11 +3,13 @@ import { View } from 'react-native';
 
 import { NextAppointmentRow } from '@/components/appointment/NextAppointmentRow';
 import { PatientScreen } from '@/components/layout/PatientScreen';
+import { NextDoseRow } from '@/components/medication/NextDoseRow';
 import { NotificationBell } from '@/components/notification/NotificationBell';
 import { PhonePushCard } from '@/components/notification/PhonePushCard';
 import { SupportCard } from '@/components/notification/SupportCard';
 import { UnsentBanner } from '@/components/outbox/UnsentBanner';
 import { QuestionnaireRow } from '@/components/questionnaire/QuestionnaireRow';
+import { TimezoneQuestion } from '@/components/reminder/TimezoneQuestion';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Logo } from '@/components/ui/Logo';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -32,8 +34,10 @@ export function HomeScreen(): ReactNode {
       <UnsentBanner />
       <HomeHero />
       <SupportCard />
+      <TimezoneQuestion />
       <SectionLabel>Up next</SectionLabel>
       <ListGroup>
+        <NextDoseRow />
         <QuestionnaireRow type="PHQ9" isPendingOnly />
         <QuestionnaireRow type="GAD7" isPendingOnly />
         <NextAppointmentRow />

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ReminderEffects } from '@/components/reminder/ReminderEffects';
 import { NotificationOverlay } from '@/components/notification/NotificationOverlay';
 
 /** The routes of a patient who has finished onboarding. */
@@ -7,6 +8,7 @@ export function MainLayout(): ReactNode {
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
+      <ReminderEffects />
       <NotificationOverlay />
     </>
   );
