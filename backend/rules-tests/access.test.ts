@@ -10,8 +10,13 @@ import {
   where,
 } from 'firebase/firestore/lite';
 
-import { clientDocuments, getDocumentPath } from './client-documents';
-import { createRulesEnvironment, isAllowed, ownerPatient, users } from './rules-environment';
+import { clientDocuments, getDocumentPath } from '../test-support/client-documents';
+import {
+  createRulesEnvironment,
+  isAllowed,
+  ownerPatient,
+  users,
+} from '../test-support/rules-environment';
 
 const { clients, storeDocuments, deleteDocument } = createRulesEnvironment();
 

@@ -9,8 +9,12 @@ import {
   updateDoc,
 } from 'firebase/firestore/lite';
 
-import { clientDocuments, getCollectionPath, getDocumentPath } from './client-documents';
-import { createRulesEnvironment, isAllowed } from './rules-environment';
+import {
+  clientDocuments,
+  getCollectionPath,
+  getDocumentPath,
+} from '../test-support/client-documents';
+import { createRulesEnvironment, isAllowed } from '../test-support/rules-environment';
 
 const { clients, storeDocuments, updateDocument } = createRulesEnvironment();
 const { owner, expert, otherExpert } = clients;

@@ -8,8 +8,8 @@ import {
 import { doc, setDoc } from 'firebase/firestore/lite';
 
 import { encryptText } from '../src/encryption';
-import { clientDocuments, getDocumentPath } from './client-documents';
-import { createRulesEnvironment, isAllowed } from './rules-environment';
+import { clientDocuments, getDocumentPath } from '../test-support/client-documents';
+import { createRulesEnvironment, isAllowed } from '../test-support/rules-environment';
 
 const { clients } = createRulesEnvironment();
 

@@ -7,7 +7,7 @@ import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/fi
 
 import { buildPatient, buildUser } from '../../dev/builders/accounts';
 import { ports } from '../../dev/ports';
-import { createTestBackend } from '../test-support/test-backend';
+import { createTestBackend } from './test-backend';
 
 export const users = {
   owner: buildUser('patient', { id: 'owner' }),
