@@ -1,8 +1,8 @@
 import {
   type Appointment,
-  MAX_FUTURE_APPOINTMENT_COUNT,
   bookAppointmentContract,
   createAppointment,
+  hasReachedAppointmentLimit,
   isAppointmentActive,
   rescheduleAppointmentContract,
 } from '@seaglass/domain/appointment';
@@ -54,9 +54,9 @@ async function checkPatientAppointments(
     throw new AppError('patient_inactive', `The patient's status is ${patient.status}`);
   }
   const otherTimes = Object.entries(summary.upcomingAppointmentTimes)
-    .filter(([id, time]) => id !== appointmentId && time > context.clock.getCurrentTime())
+    .filter(([id]) => id !== appointmentId)
     .map(([, time]) => time);
-  if (otherTimes.length >= MAX_FUTURE_APPOINTMENT_COUNT) {
+  if (hasReachedAppointmentLimit(otherTimes, context.clock.getCurrentTime())) {
     throw new AppError('appointment_limit', `The patient has ${otherTimes.length} appointments`);
   }
   if (otherTimes.some((time) => doSlotsOverlap(time, startAt))) {

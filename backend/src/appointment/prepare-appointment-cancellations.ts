@@ -6,6 +6,7 @@ import {
   applyAction,
   haveBothJoined,
   isPastDeadline,
+  sortByStart,
 } from '@seaglass/domain/appointment';
 import { COLLECTIONS } from '@seaglass/domain/core';
 import type { Patient } from '@seaglass/domain/patient';
@@ -19,7 +20,7 @@ export interface AppointmentFilter {
   expertId?: string;
 }
 
-function listActiveAppointments(
+async function listActiveAppointments(
   context: BackendContext,
   { patientId, expertId }: AppointmentFilter,
   transaction?: Transaction
@@ -28,7 +29,7 @@ function listActiveAppointments(
   let query = appointments.where('status', 'in', ACTIVE_STATUSES);
   if (patientId) query = query.where('patientId', '==', patientId);
   if (expertId) query = query.where('expertId', '==', expertId);
-  return readQuery<Appointment>(query, transaction);
+  return sortByStart(await readQuery<Appointment>(query, transaction));
 }
 
 /** A call that has taken place is ended, and a deadline that has passed keeps its outcome. */
@@ -44,9 +45,9 @@ export async function listCancellableAppointments(
   transaction?: Transaction
 ): Promise<Appointment[]> {
   const now = context.clock.getCurrentTime();
-  return (await listActiveAppointments(context, filter, transaction))
-    .filter((appointment) => getClosingActionType(appointment, now) === 'cancel')
-    .sort((first, second) => first.startAt - second.startAt);
+  return (await listActiveAppointments(context, filter, transaction)).filter(
+    (appointment) => getClosingActionType(appointment, now) === 'cancel'
+  );
 }
 
 export interface AppointmentCancellations {
@@ -69,7 +70,7 @@ export async function prepareAppointmentCancellations(
   const appointments = await listActiveAppointments(context, filter, transaction);
   const now = context.clock.getCurrentTime();
   const pendingWrites: PendingWrites[] = [];
-  for (const before of appointments.sort((first, second) => first.startAt - second.startAt)) {
+  for (const before of appointments) {
     const type = getClosingActionType(before, now);
     const action: AppointmentAction =
       type === 'cancel' ? { type, actor: 'system', cause } : { type, actor: 'system' };

@@ -4,6 +4,13 @@ export type AppointmentStatus =
 /** The statuses that can still change. */
 export const ACTIVE_STATUSES: AppointmentStatus[] = ['requested', 'confirmed', 'in_progress'];
 
+export const FINAL_STATUSES: AppointmentStatus[] = [
+  'declined',
+  'cancelled',
+  'completed',
+  'no_show',
+];
+
 export type Participant = 'patient' | 'expert';
 export type AppointmentActor = Participant | 'system';
 

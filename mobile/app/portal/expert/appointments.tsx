@@ -1,0 +1,1 @@
+export { AppointmentQueuePage as default } from '@/components/appointment-queue/AppointmentQueuePage';

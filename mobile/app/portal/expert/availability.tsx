@@ -1,0 +1,1 @@
+export { AvailabilityPage as default } from '@/components/availability/AvailabilityPage';
