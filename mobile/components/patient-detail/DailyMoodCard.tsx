@@ -5,6 +5,7 @@ import { addDays } from '@seaglass/domain/time';
 import { useState, type ReactNode } from 'react';
 import { MoodChart } from '@/components/charts/MoodChart';
 import { DataView } from '@/components/data/DataView';
+import { useMedicationMarkers } from '@/components/medication/portal/use-patient-medications';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
@@ -20,6 +21,7 @@ interface DailyMoodCardProps {
 
 export function DailyMoodCard({ patient, recentDays }: DailyMoodCardProps): ReactNode {
   const { today } = useLocalTime(patient.timezone);
+  const markers = useMedicationMarkers(patient);
   const [dayCount, setDayCount] = useState(30);
   const startDate = addDays(today, 1 - dayCount);
   return (
@@ -36,7 +38,7 @@ export function DailyMoodCard({ patient, recentDays }: DailyMoodCardProps): Reac
       <DataView result={recentDays} skeletonHeights={[200]}>
         {(days) =>
           days.some((day) => day.localDate >= startDate) ? (
-            <MoodChart days={days} startDate={startDate} endDate={today} />
+            <MoodChart days={days} startDate={startDate} endDate={today} markers={markers} />
           ) : (
             <Text tone="muted" className="py-10 text-center">
               {`No mood logged in the last ${dayCount} days.`}

@@ -1,11 +1,12 @@
-import type { QuestionnaireType } from '@seaglass/domain/questionnaire';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { DoseCalendarCard } from '@/components/medication/portal/DoseCalendarCard';
 import { usePortalLayout } from '@/components/portal/use-portal-layout';
 import { Card } from '@/components/ui/Card';
 import { ContactLine } from './ContactLine';
 import { DailyMoodCard } from './DailyMoodCard';
-import { QuestionnaireCard } from './QuestionnaireCard';
+import { getInitialQuestionnaireType, QuestionnaireCard } from './QuestionnaireCard';
 import type { RecordProps } from './record-props';
 import { ReviewCard } from './ReviewCard';
 import { useRecentDays } from './use-recent-days';
@@ -16,7 +17,7 @@ export function OverviewTab(props: RecordProps): ReactNode {
   const { patient } = props;
   const hasTwoColumns = usePortalLayout().contentWidth >= TWO_COLUMN_MIN_WIDTH;
   const recentDays = useRecentDays(props);
-  const [type, setType] = useState<QuestionnaireType>('PHQ9');
+  const [type, setType] = useState(getInitialQuestionnaireType(props.summary));
   return (
     <View className={hasTwoColumns ? 'flex-row gap-3.5' : 'gap-3.5'}>
       <View className={hasTwoColumns ? 'flex-1 gap-3.5' : 'gap-3.5'}>
@@ -25,6 +26,10 @@ export function OverviewTab(props: RecordProps): ReactNode {
       </View>
       <View className={hasTwoColumns ? 'w-[360px] gap-3.5' : 'gap-3.5'}>
         <ReviewCard {...props} recentDays={recentDays} />
+        <DoseCalendarCard
+          patient={patient}
+          onOpenMedications={() => router.setParams({ tab: 'medications' })}
+        />
         <Card title="Contact">
           <ContactLine patient={patient} />
         </Card>

@@ -3,7 +3,9 @@ import type { PatientSummary } from '@seaglass/domain/summary';
 import { formatTimezone, moment } from '@seaglass/domain/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { BookVisitButton } from '@/components/appointment-queue/BookVisitButton';
 import { DataView } from '@/components/data/DataView';
+import { AssignMedicationButton } from '@/components/medication/portal/AssignMedicationButton';
 import { PortalPage } from '@/components/portal/PortalPage';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -29,6 +31,8 @@ function RecordActions({ patient }: { patient: Patient }): ReactNode {
         isCompact
         onPress={() => router.navigate(`/expert/messages?patientId=${patient.id}`)}
       />
+      <BookVisitButton patient={patient} />
+      <AssignMedicationButton patient={patient} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import {
   QUESTIONNAIRES,
   type QuestionnaireType,
 } from '@seaglass/domain/questionnaire';
+import type { PatientSummary } from '@seaglass/domain/summary';
 import type { ReactNode } from 'react';
 import { QuestionnaireChart } from '@/components/charts/QuestionnaireChart';
 import { DataView } from '@/components/data/DataView';
@@ -16,6 +17,13 @@ const TYPE_OPTIONS = QUESTIONNAIRE_TYPES.map((value) => ({
   value,
   label: QUESTIONNAIRES[value].name,
 }));
+
+/** PHQ-9, unless only GAD-7 has an open flag. */
+export function getInitialQuestionnaireType({ openFlags }: PatientSummary): QuestionnaireType {
+  const isOnlyGad7Flagged =
+    openFlags.length > 0 && openFlags.every(({ source }) => source === 'gad7_severe');
+  return isOnlyGad7Flagged ? 'GAD7' : 'PHQ9';
+}
 
 interface QuestionnaireCardProps extends RecordProps {
   type: QuestionnaireType;

@@ -1,14 +1,14 @@
-import { QUESTIONNAIRE_CREDIT, type QuestionnaireType } from '@seaglass/domain/questionnaire';
+import { QUESTIONNAIRE_CREDIT } from '@seaglass/domain/questionnaire';
 import { useState, type ReactNode } from 'react';
 import { Text } from '@/components/ui/Text';
 import { HistoryList } from './HistoryList';
-import { QuestionnaireCard } from './QuestionnaireCard';
+import { getInitialQuestionnaireType, QuestionnaireCard } from './QuestionnaireCard';
 import type { RecordProps } from './record-props';
 import { ResponseRow } from './ResponseRow';
 
 export function QuestionnairesTab(props: RecordProps): ReactNode {
   const { patient, record } = props;
-  const [type, setType] = useState<QuestionnaireType>('PHQ9');
+  const [type, setType] = useState(getInitialQuestionnaireType(props.summary));
   return (
     <>
       <QuestionnaireCard {...props} type={type} onTypeChange={setType} />

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { MedicationsPanel } from '@/components/medication/portal/MedicationsPanel';
 import { Tabs } from '@/components/ui/Tabs';
 import { FlagsTab } from './FlagsTab';
 import { MoodsTab } from './MoodsTab';
@@ -12,6 +13,7 @@ const TABS = [
   { value: 'overview', label: 'Overview', Panel: OverviewTab },
   { value: 'moods', label: 'Moods', Panel: MoodsTab },
   { value: 'questionnaires', label: 'Questionnaires', Panel: QuestionnairesTab },
+  { value: 'medications', label: 'Medications', Panel: MedicationsPanel },
   { value: 'flags', label: 'Flags', Panel: FlagsTab },
 ] as const;
 

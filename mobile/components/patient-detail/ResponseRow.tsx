@@ -20,7 +20,7 @@ export function ResponseRow({
   isInitiallyExpanded,
 }: ResponseRowProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
-  const title = `${QUESTIONNAIRES[response.type].name} of ${response.total} · ${response.band}`;
+  const title = `${QUESTIONNAIRES[response.type].name} total ${response.total} · ${response.band}`;
   const formatDateTime = usePatientTimeFormat(timezone);
   const subtitle = formatDateTime(response.submittedAt);
   const item9Label = response.item9 ? `Item 9: ${response.item9}` : '';

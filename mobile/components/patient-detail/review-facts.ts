@@ -14,7 +14,7 @@ export function describeScoreReview(
   if (!change) {
     return {
       ...neutralStyle,
-      title: `${name} of ${total}`,
+      title: `${name} total ${total}`,
       subtitle: 'No earlier score to compare',
     };
   }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AppointmentStatCards } from '@/components/appointment-queue/AppointmentStatCards';
 import { StatCard, StatCardRow } from '@/components/portal/StatCard';
 import { usePatientCounts } from '@/hooks/use-patient-summaries';
 
@@ -12,6 +13,7 @@ export function PatientListStats(): ReactNode {
         icon="alert-circle-outline"
         tone="danger"
       />
+      <AppointmentStatCards />
       <StatCard
         label="Unread messages"
         value={unreadMessageCount}

@@ -5,11 +5,25 @@ import {
   type PatientRow,
   type ScoreChange,
 } from '@seaglass/domain/summary';
-import { formatRelativeDate, getLocalDate } from '@seaglass/domain/time';
+import {
+  countDaysBetween,
+  formatDate,
+  formatRelativeDate,
+  getLocalDate,
+} from '@seaglass/domain/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+
+const MAX_AGE_WITHOUT_YEAR_DAYS = 300;
+
+/** Omits the year while it is obvious, because the column is narrow. */
+function formatScoreDate(date: string, today: string): string {
+  const ageDays = countDaysBetween(date, today);
+  const isShort = ageDays > 1 && ageDays <= MAX_AGE_WITHOUT_YEAR_DAYS;
+  return isShort ? formatDate(date, 'short') : formatRelativeDate(date, today);
+}
 
 function ChangeMark({ change }: { change: ScoreChange }): ReactNode {
   const { difference, isReliable } = change;
@@ -45,7 +59,7 @@ export function ScoreCell({ row, type }: ScoreCellProps): ReactNode {
         {change && change.difference !== 0 && <ChangeMark change={change} />}
       </View>
       <Text variant="caption" weight="normal" tone="muted">
-        {formatRelativeDate(getLocalDate(score.submittedAt, row.timezone), row.today)}
+        {formatScoreDate(getLocalDate(score.submittedAt, row.timezone), row.today)}
       </Text>
     </View>
   );

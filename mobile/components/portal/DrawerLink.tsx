@@ -13,7 +13,7 @@ export interface NavigationItem {
   href: string;
   /** Filled on the current page, and outlined elsewhere. */
   icon: FilledIconName;
-  /** `description` follows the count in the accessible name, such as "3 open flags". */
+  /** `description` follows the count in the accessible name, such as "3 unread". */
   badge?: { count: number | null; description: string; isUrgent?: boolean };
 }
 

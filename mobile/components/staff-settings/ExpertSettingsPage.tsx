@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { StaffNotificationSettings } from '@/components/notification/StaffNotificationSettings';
 import { PortalPage } from '@/components/portal/PortalPage';
 import { AbsenceCard } from './AbsenceCard';
 import { StaffProfileCard } from './StaffProfileCard';
@@ -11,6 +12,9 @@ export function ExpertSettingsPage(): ReactNode {
         <View className="shrink grow basis-96 gap-4">
           <StaffProfileCard />
           <AbsenceCard />
+        </View>
+        <View className="shrink grow basis-96">
+          <StaffNotificationSettings />
         </View>
       </View>
     </PortalPage>
