@@ -1,6 +1,6 @@
 import { SNOOZE_MINUTES, listRemindedDoses } from '@seaglass/domain/reminder';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import type { NotificationTap } from '@/adapters/local-notifications';
 import { useRecordDoses } from '@/components/medication/use-record-doses';
@@ -18,32 +18,40 @@ export function useReminderTaps(): void {
   const recordDoses = useRecordDoses();
   const showToast = useToast();
 
-  const handleTap = useEffectEvent(async (tap: NotificationTap): Promise<void> => {
-    if (tap.data.patientId !== patientId) return;
-
-    if (tap.action === 'snooze') {
-      return reminder.scheduler.snoozeReminder(tap.data).then(
-        () => showToast({ message: `We'll remind you again in ${SNOOZE_MINUTES} minutes` }),
-        () => showToast({ message: "We couldn't snooze this reminder.", isError: true })
-      );
-    }
-    router.navigate(tap.data.link);
-
-    if (tap.action === 'taken' && doseData && reminders) {
-      const state = {
-        ...doseData,
-        reminders,
-        timezone: getTimezone(),
-        now: clock.getCurrentTime(),
-      };
-      const doses = listRemindedDoses(state, tap.data.localTime, tap.deliveredAt);
-      reminder.takenAction.setState({ doses: await recordDoses(doses, 'taken') });
-    }
-  });
-
   // A reminder is scheduled only from cached data, so the data for its Taken is there at launch.
-  useEffect(
-    () => localNotifications.subscribeToTaps((tap) => void handleTap(tap)),
-    [localNotifications]
-  );
+  useEffect(() => {
+    async function handleTap(tap: NotificationTap): Promise<void> {
+      if (tap.data.patientId !== patientId) return;
+
+      if (tap.action === 'snooze') {
+        return reminder.scheduler.snoozeReminder(tap.data).then(
+          () => showToast({ message: `We'll remind you again in ${SNOOZE_MINUTES} minutes` }),
+          () => showToast({ message: "We couldn't snooze this reminder.", isError: true })
+        );
+      }
+      router.navigate(tap.data.link);
+
+      if (tap.action === 'taken' && doseData && reminders) {
+        const state = {
+          ...doseData,
+          reminders,
+          timezone: getTimezone(),
+          now: clock.getCurrentTime(),
+        };
+        const doses = listRemindedDoses(state, tap.data.localTime, tap.deliveredAt);
+        reminder.takenAction.setState({ doses: await recordDoses(doses, 'taken') });
+      }
+    }
+    return localNotifications.subscribeToTaps((tap) => void handleTap(tap));
+  }, [
+    localNotifications,
+    clock,
+    patientId,
+    reminder,
+    getTimezone,
+    doseData,
+    reminders,
+    recordDoses,
+    showToast,
+  ]);
 }
