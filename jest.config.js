@@ -13,8 +13,10 @@ function createNodeProject(displayName, testMatch, setupFiles) {
     moduleNameMapper,
     modulePathIgnorePatterns,
     transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-    // web-push and its nested dependencies ship only ES modules.
-    transformIgnorePatterns: ['^(?!.*/node_modules/web-push/).*/node_modules/'],
+    // web-push and its dependencies ship only ES modules.
+    transformIgnorePatterns: [
+      '^(?!.*/node_modules/(web-push|proxy-agent-negotiate)/).*/node_modules/',
+    ],
   };
 }
 

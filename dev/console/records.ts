@@ -1,5 +1,4 @@
 export interface MailRecord {
-  id: string;
   to: string[];
   subject: string;
   text: string;

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -7,7 +5,6 @@ import { addRecord, type MailRecord } from './records';
 
 function toMailRecord(mail: ParsedMail, recipients: string[]): MailRecord {
   return {
-    id: randomUUID(),
     to: recipients.map((address) => address.toLowerCase()),
     subject: mail.subject ?? '',
     text: mail.text ?? '',

@@ -49,7 +49,17 @@ async function runStage(name: string, run: () => Promise<void>): Promise<string>
   return `${name} (${Math.round((Date.now() - startTime) / 1000)} s): ${result}`;
 }
 
+/** Selects the stages that the command line names, or all of them. */
+function selectStages(names: string[]): [string, () => Promise<void>][] {
+  const unknownName = names.find((name) => !(name in stages));
+  if (unknownName) {
+    throw new Error(`Unknown stage ${unknownName}. Expected ${Object.keys(stages).join(', ')}.`);
+  }
+  return Object.entries(stages).filter(([name]) => names.length === 0 || names.includes(name));
+}
+
 async function runTests(): Promise<void> {
+  const selectedStages = selectStages(process.argv.slice(2));
   assertPrerequisites();
   await assertPortsFree(ports, stack.host);
   rmSync(stack.stateDirectory, { recursive: true, force: true });
@@ -61,7 +71,7 @@ async function runTests(): Promise<void> {
   await startEmulators(stack, []);
 
   const summary: string[] = [];
-  for (const [name, run] of Object.entries(stages)) summary.push(await runStage(name, run));
+  for (const [name, run] of selectedStages) summary.push(await runStage(name, run));
   console.log(`\n${summary.join('\n')}\n`);
   await shutDown(Number(process.exitCode ?? 0));
 }
