@@ -4,7 +4,7 @@ import {
   type CoordinationSection,
 } from '@seaglass/domain/admin';
 import { COLLECTIONS } from '@seaglass/domain/core';
-import { type Patient, getAssignedExpertName } from '@seaglass/domain/patient';
+import type { Patient } from '@seaglass/domain/patient';
 import type { User } from '@seaglass/domain/user';
 import type { Query } from 'firebase-admin/firestore';
 
@@ -26,10 +26,14 @@ export async function buildSection(
     readDocumentsById<User>(context, COLLECTIONS.users, userIds),
     readDocumentsById<Patient>(context, COLLECTIONS.patients, userIds),
   ]);
+  const expertIds = [...patients.values()].flatMap((patient) => patient.expertIds);
+  const experts = await readDocumentsById<User>(context, COLLECTIONS.users, expertIds);
+
   const items = shownFacts.flatMap((fact) => {
     const user = users.get(fact.userId);
     if (!user || user.status === 'deleted') return [];
     const patient = patients.get(fact.userId);
+    const expertId = patient?.expertAbsence?.coveringExpertId ?? patient?.assignedExpertId;
     return {
       isUrgent: false,
       ...fact,
@@ -37,7 +41,7 @@ export async function buildSection(
       displayName: user.displayName,
       email: user.email,
       phone: patient?.phone ?? null,
-      expertName: patient ? getAssignedExpertName(patient) : null,
+      expert: experts.get(expertId ?? '') ?? null,
     };
   });
   return { totalCount: totalCount - (shownFacts.length - items.length), items };

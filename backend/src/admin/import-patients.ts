@@ -4,8 +4,8 @@ import type { Patient } from '@seaglass/domain/patient';
 import {
   type ImportResult,
   type ImportRow,
-  findRowProblem,
   importPatientsContract,
+  reviewImportRows,
 } from '@seaglass/domain/patient-import';
 import { getLocalDate } from '@seaglass/domain/time';
 
@@ -27,10 +27,11 @@ export const importPatients = defineCallable(importPatientsContract, (context, {
     const now = context.clock.getCurrentTime();
     const today = getLocalDate(now, caller.timezone);
     const staff = await listStaffUsers(context, transaction);
+    const { rows, errors } = reviewImportRows(input.rows, staff, today);
     const users = await readUsersByEmail(
       context,
       transaction,
-      input.rows.map((row) => row.email)
+      rows.map((row) => row.email)
     );
     const userIds = [...users.values()].map((user) => user.id);
     const patients = await readDocumentsById<Patient>(
@@ -40,10 +41,10 @@ export const importPatients = defineCallable(importPatientsContract, (context, {
       transaction
     );
 
-    const result: ImportResult = { invitations: [], existingPatients: [], errors: [] };
-    for (const row of input.rows) {
+    const result: ImportResult = { invitations: [], existingPatients: [], errors };
+    for (const row of rows) {
       const existing = patients.get(users.get(row.email)?.id ?? '');
-      const message = findRowProblem(row, staff, today) ?? findConflict(row, existing);
+      const message = findConflict(row, existing);
       if (message) {
         result.errors.push({ lineNumber: row.lineNumber, message });
       } else if (existing) {

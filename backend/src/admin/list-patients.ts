@@ -11,11 +11,18 @@ import { type BackendContext, defineCallable } from '../core';
 import type { Invitation } from '../invitation';
 import { readDocumentsById, readPage } from './queries';
 
+const FILTER_STATUSES: Record<AdminPatientFilter['status'], Patient['status'][]> = {
+  all: ['invited', 'active', 'archived'],
+  current: ['invited', 'active'],
+  invited: ['invited'],
+  archived: ['archived'],
+};
+
 export function createPatientQuery(
   context: BackendContext,
   { searchText = '', status = 'current', expertId }: Partial<AdminPatientFilter>
 ): Query {
-  const statuses = status === 'current' ? ['invited', 'active'] : [status];
+  const statuses = FILTER_STATUSES[status];
   const searchTerm = getSearchTerm(searchText);
   let query = context.firestore.collection(COLLECTIONS.patients).where('status', 'in', statuses);
   if (searchTerm) query = query.where('searchTerms', 'array-contains', searchTerm);

@@ -14,7 +14,8 @@ const coordinationItemSchema = z.object({
   displayName: z.string(),
   email: z.string(),
   phone: z.string().nullable(),
-  expertName: z.string().nullable(),
+  /** The patient's covering expert during an absence, and otherwise the assigned one. */
+  expert: z.object({ displayName: z.string(), email: z.string() }).nullable(),
   /** The time that the section is sorted by, such as a flag's arrival or an appointment's start. */
   timestamp: z.number(),
   isUrgent: z.boolean(),

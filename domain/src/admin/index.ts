@@ -4,6 +4,7 @@ export * from './batches';
 export * from './clinic-settings-contract';
 export * from './coordination-contract';
 export * from './invitation-contracts';
+export * from './invitation-letter';
 export * from './paging';
 export * from './patient-contracts';
 export * from './staff-contracts';

@@ -89,7 +89,7 @@ export const NO_EXPERT_FILTER = 'none';
 const patientFilterSchema = z.object({
   searchText: z.string().max(254),
   /** `current` is invited and active together. */
-  status: z.enum(['current', 'invited', 'active', 'archived']),
+  status: z.enum(['all', 'current', 'invited', 'archived']),
   expertId: idSchema.nullable(),
 });
 export type AdminPatientFilter = z.infer<typeof patientFilterSchema>;

@@ -1,0 +1,1 @@
+export { CoordinationPage as default } from '@/components/admin/coordination/CoordinationPage';

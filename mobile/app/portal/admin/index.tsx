@@ -1,0 +1,1 @@
+export { PortalHomeRedirect as default } from '@/components/session/PortalHomeRedirect';

@@ -1,0 +1,1 @@
+export { AdminPatientsPage as default } from '@/components/admin/patients/AdminPatientsPage';

@@ -1,0 +1,1 @@
+export { AdminSettingsPage as default } from '@/components/admin/settings/AdminSettingsPage';

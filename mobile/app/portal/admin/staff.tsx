@@ -1,0 +1,1 @@
+export { StaffPage as default } from '@/components/admin/staff/StaffPage';

@@ -1,0 +1,4 @@
+/** Returns "1 patient" or "2,000 patients". */
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
