@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { rootDirectory } from '../../dev/launcher/stack';
+import { setColorScheme } from './color-scheme';
 
 const SMALL_PHONE = { width: 360, height: 640 };
 const MAX_PHONE_WIDTH = 500;
@@ -16,9 +17,9 @@ async function saveScreenshot(page: Page, name: string): Promise<void> {
 
 /** Saves `screenshots/<name>-light.png` and `-dark.png`, and `-small.png` for a phone page. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  await page.emulateMedia({ colorScheme: 'dark' });
+  await setColorScheme(page, 'dark');
   await saveScreenshot(page, `${name}-dark`);
-  await page.emulateMedia({ colorScheme: 'light' });
+  await setColorScheme(page, 'light');
   await saveScreenshot(page, `${name}-light`);
 
   const viewport = page.viewportSize();

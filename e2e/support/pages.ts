@@ -1,6 +1,7 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 
 import { urls } from '../../dev/urls';
+import { shareColorSchemeQuery } from './color-scheme';
 
 export const patientOptions: BrowserContextOptions = {
   baseURL: urls.patient,
@@ -22,6 +23,7 @@ export async function openPage(browser: Browser, options: BrowserContextOptions)
   });
   // Left unconnected, so that an edit during a test does not make Metro reload the page.
   await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
+  await shareColorSchemeQuery(context);
   context.on('weberror', (webError) => console.error('Uncaught in the page:', webError.error()));
   return context.newPage();
 }
