@@ -9,6 +9,10 @@ import { rootDirectory, type Stack } from './stack';
 import { runCommand, startServer } from './supervisor';
 import { waitUntilAnswering } from './wait-until';
 
+/** Lines that the CLI prints for every call or reload, and that would bury the errors. */
+const ROUTINE_OUTPUT =
+  /request verification passed|Debugger listening|docs\/inspector|Starting inspector|Serving at port|Your requested "node" version|^\s*$/;
+
 function writeFirebaseConfig({ host, functionsDirectory, firebaseConfigFile }: Stack): void {
   const config = {
     firestore: { rules: 'backend/firestore.rules' },
@@ -61,9 +65,11 @@ export async function startEmulators(stack: Stack, extraArgs: string[]): Promise
       ...extraArgs,
     ],
     cwd: stack.stateDirectory,
+    ignoredOutput: ROUTINE_OUTPUT,
     env: {
       METADATA_SERVER_DETECTION: emulatorEnvironment.METADATA_SERVER_DETECTION,
       GCE_METADATA_HOST: emulatorEnvironment.GCE_METADATA_HOST,
+      NODE_OPTIONS: `--require=${JSON.stringify(require.resolve('./disable-keep-alive'))}`,
       NO_UPDATE_NOTIFIER: '1',
       npm_config_offline: 'true',
       XDG_CONFIG_HOME: cliDirectory,

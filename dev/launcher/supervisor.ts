@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 
 import { rootDirectory } from './stack';
 
@@ -9,6 +10,8 @@ export interface Command {
   args: string[];
   cwd?: string;
   env?: Record<string, string>;
+  /** Lines of standard output that are not printed. */
+  ignoredOutput?: RegExp;
 }
 
 const STOP_TIMEOUT_MS = 60_000;
@@ -16,13 +19,19 @@ const children = new Set<ChildProcess>();
 let isStopping = false;
 
 /** Each child leads a process group, so Ctrl-C reaches it once, and only through `shutDown`. */
-function spawnChild({ executable, args, cwd = rootDirectory, env }: Command): ChildProcess {
+function spawnChild(command: Command): ChildProcess {
+  const { executable, args, cwd = rootDirectory, env, ignoredOutput } = command;
   const child = spawn(executable, args, {
     cwd,
     env: { ...process.env, ...env },
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', ignoredOutput ? 'pipe' : 'inherit', 'inherit'],
     detached: true,
   });
+  if (child.stdout) {
+    createInterface(child.stdout).on('line', (line) => {
+      if (!ignoredOutput?.test(line)) console.log(line);
+    });
+  }
   children.add(child);
   child.once('close', () => children.delete(child));
   return child;
