@@ -3,16 +3,17 @@ import {
   hasReachedAppointmentLimit,
 } from '@seaglass/domain/appointment';
 import { getAssignedExpertName } from '@seaglass/domain/patient';
+import { formatDate } from '@seaglass/domain/time';
 import { getShortName } from '@seaglass/domain/user';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { PatientScreen } from '@/components/layout/PatientScreen';
 import { useGoBack } from '@/components/layout/use-go-back';
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { playSuccessHaptic } from '@/components/ui/haptics';
-import { useCurrentTime } from '@/hooks/use-current-time';
 import { useLiveData } from '@/hooks/use-live-data';
 import { usePatient, usePatientStores } from '@/hooks/use-patient';
 
@@ -20,6 +21,7 @@ import { OFFLINE_MESSAGE } from './appointment-copy';
 import { BookingFooter } from './BookingFooter';
 import { ExpertSummary } from './ExpertSummary';
 import { SlotPicker } from './SlotPicker';
+import { useAppointmentTime } from './use-appointment-time';
 import { useSlotSelection } from './use-slot-selection';
 
 /** Requests an appointment, or moves the one that the `rescheduleId` parameter names. */
@@ -30,7 +32,7 @@ export function BookAppointmentScreen(): ReactNode {
   const patient = usePatient();
   const { appointment: store } = usePatientStores();
   const { data: appointments = [] } = useLiveData(store.active);
-  const now = useCurrentTime();
+  const { now, formatStart } = useAppointmentTime();
 
   const selection = useSlotSelection(async ({ slot, appointmentId }) => {
     if (rescheduleId) await store.reschedule(rescheduleId, slot.id);
@@ -76,6 +78,7 @@ export function BookAppointmentScreen(): ReactNode {
   }
 
   const shortName = getShortName(expertName);
+  const currentStartAt = appointments.find(({ id }) => id === rescheduleId)?.startAt;
   const hint = rescheduleId
     ? `This frees your current time. ${shortName} will confirm the new one.`
     : `${shortName} will confirm your request.`;
@@ -87,6 +90,14 @@ export function BookAppointmentScreen(): ReactNode {
       <Card>
         <ExpertSummary expertName={expertName} />
       </Card>
+      {currentStartAt && (
+        <Banner icon="calendar-outline" message={`Now on ${formatStart(currentStartAt)}`} />
+      )}
+      {patient.expertAbsence && (
+        <Banner
+          message={`${shortName} is away until ${formatDate(patient.expertAbsence.endDate, 'long')}.`}
+        />
+      )}
       <SlotPicker
         store={store}
         expertId={patient.assignedExpertId}

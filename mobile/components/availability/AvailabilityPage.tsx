@@ -79,6 +79,7 @@ export function AvailabilityPage(): ReactNode {
             <View className={isWide ? 'w-72' : undefined}>
               <TimeOffCard
                 periods={availability.timeOff}
+                isUnsaved={availability.timeOff !== savedAvailability.timeOff}
                 onChange={(timeOff) => store.updateDraft((current) => ({ ...current, timeOff }))}
               />
             </View>

@@ -2,6 +2,7 @@ import type { TimeOff } from '@seaglass/domain/availability';
 import { countDaysBetween, formatRelativeDate } from '@seaglass/domain/time';
 import { type ReactNode, useState } from 'react';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,10 +16,11 @@ import { TimeOffDialog } from './TimeOffDialog';
 
 interface TimeOffCardProps {
   periods: TimeOff[];
+  isUnsaved: boolean;
   onChange: (periods: TimeOff[]) => void;
 }
 
-export function TimeOffCard({ periods, onChange }: TimeOffCardProps): ReactNode {
+export function TimeOffCard({ periods, isUnsaved, onChange }: TimeOffCardProps): ReactNode {
   const { absence } = useAccount().user;
   const { today } = useLocalTime();
   const [isAdding, setIsAdding] = useState(false);
@@ -43,7 +45,7 @@ export function TimeOffCard({ periods, onChange }: TimeOffCardProps): ReactNode 
             icon="airplane-outline"
             tone="warning"
             title={formatPeriod(absence)}
-            subtitle="Absence set by an admin"
+            subtitle="Absence"
           />
         )}
         {futurePeriods.map((period, index) => {
@@ -67,6 +69,7 @@ export function TimeOffCard({ periods, onChange }: TimeOffCardProps): ReactNode 
           );
         })}
       </ListGroup>
+      {isUnsaved && <Banner tone="warning" message="Press Save at the top to apply this." />}
       <Button
         label="Add time off"
         icon="add"

@@ -47,6 +47,10 @@ export function WeekGrid({
 
   return (
     <>
+      <Text id={hintId} variant="label" weight="normal" tone="muted">
+        Click or drag to open and close blocks. By keyboard: arrows move, Space switches, Shift and
+        an arrow copies.
+      </Text>
       <div className="overflow-x-auto">
         <table
           role="grid"
@@ -96,10 +100,6 @@ export function WeekGrid({
           </tbody>
         </table>
       </div>
-      <Text id={hintId} variant="label" weight="normal" tone="muted">
-        Click or drag to open and close blocks. By keyboard: the arrow keys move, Space switches a
-        block, and Shift with an arrow key copies it to the next.
-      </Text>
     </>
   );
 }
