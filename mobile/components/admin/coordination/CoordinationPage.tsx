@@ -2,6 +2,7 @@ import type { CareCoordination } from '@seaglass/domain/admin';
 import { MINUTE_MS } from '@seaglass/domain/core';
 import { type ReactNode, useEffect, useState } from 'react';
 import { DataView } from '@/components/data/DataView';
+import { PushOffNotice } from '@/components/notification/PushOffNotice';
 import { PortalPage } from '@/components/portal/PortalPage';
 import { StatCard, StatCardRow } from '@/components/portal/StatCard';
 import { Banner } from '@/components/ui/Banner';
@@ -67,6 +68,7 @@ export function CoordinationPage(): ReactNode {
           message="This page could not be updated, so it may be out of date."
         />
       )}
+      <PushOffNotice />
       <StatCardRow>
         {SECTIONS.filter(({ key }) => COUNTED_KEYS.includes(key)).map(
           ({ key, title, icon, tone, link }) => (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DataView } from '@/components/data/DataView';
+import { StaffNotificationSettings } from '@/components/notification/StaffNotificationSettings';
 import { PortalPage } from '@/components/portal/PortalPage';
 import { StaffProfileCard } from '@/components/staff-settings/StaffProfileCard';
 import { useAdmin } from '@/hooks/use-admin';
@@ -24,9 +25,10 @@ export function AdminSettingsPage(): ReactNode {
               )
             }
           </DataView>
+          <StaffProfileCard />
         </View>
         <View className="shrink grow basis-96 gap-4">
-          <StaffProfileCard />
+          <StaffNotificationSettings />
         </View>
       </View>
     </PortalPage>

@@ -1,14 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Sheet } from '@/components/ui/Sheet';
-import type { useFormSubmit } from '@/components/ui/use-form-submit';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import type { FormSubmission } from '@/components/ui/use-form-submit';
 
 interface FormSheetProps {
   title: string;
   submitLabel: string;
-  submission: ReturnType<typeof useFormSubmit>;
+  submission: FormSubmission;
   isDirty: boolean;
   onClose: () => void;
   children: ReactNode;
@@ -24,18 +23,11 @@ export function FormSheet({
   children,
 }: FormSheetProps): ReactNode {
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const { submit, isSubmitting, formError } = submission;
-  const footer = (
-    <>
-      {formError ? <Banner tone="danger" message={formError} /> : null}
-      <Button label={submitLabel} isLoading={isSubmitting} onPress={submit} />
-    </>
-  );
   return (
     <Sheet
       isOpen
       title={title}
-      footer={footer}
+      footer={<SubmitButton label={submitLabel} submission={submission} />}
       onClose={isDirty ? () => setIsDiscarding(true) : onClose}>
       {children}
       <ConfirmDialog
