@@ -53,9 +53,10 @@ module.exports = {
       name,
       [`${size}px`, `${lineHeight}px`],
     ]),
-    // Each Nunito weight is its own font family, so `font-bold` selects a family.
+    // Each Nunito weight is its own font family, so `font-bold` selects a family. Phones ignore
+    // the second family, which a browser shows if Nunito fails to load.
     fontWeight: {},
-    fontFamily: mapEntries(tokens.fontFamilies, ([name, family]) => [name, [family]]),
+    fontFamily: mapEntries(tokens.fontFamilies, ([name, family]) => [name, [family, 'sans-serif']]),
     extend: {
       textColor: { muted: toVariableColor('textMuted') },
       maxWidth: {

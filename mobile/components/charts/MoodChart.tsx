@@ -18,6 +18,9 @@ import {
 import { MoodChartAxes } from './MoodChartAxes';
 import { MoodLine } from './MoodLine';
 
+/** With less width per day, the line is thinner so that neighbouring days stay apart. */
+const MIN_WIDE_STROKE_DAY_WIDTH = 6;
+
 export interface DateMarker {
   localDate: string;
   label: string;
@@ -90,6 +93,7 @@ export function MoodChart({
                 )}
                 topY={topY}
                 baselineY={baselineY}
+                strokeWidth={width / dates.length < MIN_WIDE_STROKE_DAY_WIDTH ? 1.5 : 2.5}
               />
               {selectedPoint && (
                 <Circle

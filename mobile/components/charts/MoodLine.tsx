@@ -8,9 +8,10 @@ interface MoodLineProps {
   segments: readonly ChartPoint[][];
   topY: number;
   baselineY: number;
+  strokeWidth: number;
 }
 
-export function MoodLine({ segments, topY, baselineY }: MoodLineProps): ReactNode {
+export function MoodLine({ segments, topY, baselineY, strokeWidth }: MoodLineProps): ReactNode {
   const colors = useThemeColors();
   const gradientId = useId();
   return (
@@ -29,7 +30,13 @@ export function MoodLine({ segments, topY, baselineY }: MoodLineProps): ReactNod
       </Defs>
       {segments.map((segment, index) =>
         segment.length === 1 ? (
-          <Circle key={index} cx={segment[0]?.x} cy={segment[0]?.y} r={3} fill={colors.primary} />
+          <Circle
+            key={index}
+            cx={segment[0]?.x}
+            cy={segment[0]?.y}
+            r={strokeWidth + 0.5}
+            fill={colors.primary}
+          />
         ) : (
           <G key={index}>
             <Path d={createAreaPath(segment, baselineY)} fill={`url(#${gradientId})`} />
@@ -37,7 +44,7 @@ export function MoodLine({ segments, topY, baselineY }: MoodLineProps): ReactNod
               d={createCurvePath(segment)}
               fill="none"
               stroke={colors.primary}
-              strokeWidth={2.5}
+              strokeWidth={strokeWidth}
               strokeLinecap="round"
             />
           </G>

@@ -1,3 +1,4 @@
+import { getOnboardingStep } from '@seaglass/domain/consent';
 import { useContext, useEffect, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +9,7 @@ import { SignedInPatientContext } from '@/hooks/use-patient';
 import { usePatientApp } from '@/hooks/use-patient-app';
 import type { CrisisTrigger } from '@/stores/crisis-store';
 import { CrisisLineButtons } from './CrisisLineButtons';
+import { CrisisSupportRows } from './CrisisSupportRows';
 import { CrisisWindow } from './CrisisWindow';
 import { ResponseDeliveryStatus } from './ResponseDeliveryStatus';
 
@@ -15,6 +17,9 @@ export function CrisisSheet({ trigger }: { trigger: CrisisTrigger }): ReactNode 
   const { crisis, dependencies } = usePatientApp();
   const { name, emergencyNumber } = dependencies.settings.crisisLine;
   const signedInPatient = useContext(SignedInPatientContext);
+  const isOnboarded =
+    signedInPatient !== null &&
+    getOnboardingStep(signedInPatient.patient, signedInPatient.clinicConfig) === 'complete';
 
   // An open keyboard would cover the call button.
   useEffect(() => Keyboard.dismiss(), []);
@@ -41,6 +46,7 @@ export function CrisisSheet({ trigger }: { trigger: CrisisTrigger }): ReactNode 
       {signedInPatient && trigger.source === 'item9' && (
         <ResponseDeliveryStatus responseId={trigger.responseId} />
       )}
+      {isOnboarded && <CrisisSupportRows />}
       <Text variant="caption" weight="semibold" tone="muted">
         {`In immediate danger, call ${emergencyNumber}. Nobody watches Seaglass around the clock. It is not an emergency service and is not responsible for crisis outcomes.`}
       </Text>

@@ -7,7 +7,6 @@ export const FEELING_TAGS = [
   'numb',
   'calm',
   'hopeful',
-  'happy',
 ];
 export const TOPIC_TAGS = ['work', 'sleep', 'family', 'money', 'health', 'friends'];
 

@@ -32,7 +32,7 @@ export function LowDayTagsCard({ days }: { days: readonly DailyMood[] }): ReactN
             color={getMoodColor(2)}
             className="flex-1"
           />
-          <Text variant="label" tone="muted" className="min-w-12 text-right">
+          <Text variant="label" tone="muted" className="min-w-16 text-right">
             {`${dayCount} of ${lowDayCount}`}
           </Text>
         </View>

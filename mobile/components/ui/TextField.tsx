@@ -75,7 +75,7 @@ export function TextField({
             }}
             // A line height shifts single-line text off centre on iOS.
             className={joinClassNames(
-              'min-w-0 flex-1 px-3.5 py-3 font-normal text-text web:outline-none',
+              'min-w-0 flex-1 px-3.5 py-3 font-normal text-text web:outline-none web:placeholder:text-muted',
               multiline ? 'text-body' : 'text-[16px]'
             )}
             style={{ minHeight }}
