@@ -42,7 +42,7 @@ test('an assigned medication is taken offline, counted in the portal, and stoppe
     await takenButton.click();
     await expect(patientPage.getByText('2 points', { exact: true })).toBeVisible();
     await goOnline(patientPage);
-    await expect(portalPage.getByText('100%')).toBeVisible();
+    await expect(portalPage.getByText('100%', { exact: true })).toBeVisible();
   });
 
   await test.step("the server accepts the patient's reminder setting", async () => {

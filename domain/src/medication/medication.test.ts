@@ -168,6 +168,12 @@ describe('medicationDetailsSchema', () => {
     const result = medicationDetailsSchema.safeParse({ ...defaultMedicationDetails, ...changes });
     expect(result.error.issues.map(({ path }) => path.join('.'))).toEqual([field]);
   });
+
+  it('reports a repeated time and an early end date together', () => {
+    const changes = { timesOfDay: ['09:00', '09:00'], endDate: '2026-12-31' };
+    const result = medicationDetailsSchema.safeParse({ ...defaultMedicationDetails, ...changes });
+    expect(result.error.issues).toHaveLength(2);
+  });
 });
 
 describe('calculateAdherence', () => {

@@ -21,8 +21,7 @@ const timesOfDaySchema = z
     const index = times.findIndex((time, timeIndex) => times.indexOf(time) < timeIndex);
     if (index === -1) return;
     context.addIssue({ code: 'custom', path: [index], message: 'This time is already listed.' });
-  })
-  .transform((times) => [...times].sort());
+  });
 
 export const medicationDetailsSchema = z
   .object({
@@ -37,7 +36,8 @@ export const medicationDetailsSchema = z
   .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {
     path: ['endDate'],
     message: "The end date can't be before the start date.",
-  });
+  })
+  .transform((details) => ({ ...details, timesOfDay: [...details.timesOfDay].sort() }));
 export type MedicationDetails = z.infer<typeof medicationDetailsSchema>;
 
 export interface MedicationRevision extends MedicationDetails {

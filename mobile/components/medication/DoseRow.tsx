@@ -31,8 +31,8 @@ export function DoseRow({ dose, isAmountInHeading, localTime }: DoseRowProps): R
   }
 
   return (
-    <View className="min-h-12 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
-      <View className="min-w-[72px]">
+    <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
+      <View className="min-w-[68px]">
         <Text variant="heading">{timeText}</Text>
         {!isAmountInHeading && (
           <Text variant="caption" tone="muted">

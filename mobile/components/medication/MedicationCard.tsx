@@ -65,7 +65,7 @@ export function MedicationCard({
         subtitle={[heading.dose, instructions].filter(Boolean).join(' · ')}
       />
       {(doses.length > 0 || note) && (
-        <View className="gap-1.5 py-3">
+        <View className="gap-1 py-2.5">
           {doses.map((dose) => (
             <DoseRow
               key={dose.id}

@@ -1,9 +1,10 @@
 import { type DoseLog, type Medication, isMedicationCurrent } from '@seaglass/domain/medication';
-import { formatRelativeDate } from '@seaglass/domain/time';
+import { countDaysBetween, formatDate, formatRelativeDate } from '@seaglass/domain/time';
 
 import type { Tone } from '@/constants/tones';
 import type { LocalTime } from '@/hooks/use-local-time';
 
+const HALF_YEAR_DAY_COUNT = 183;
 const MEDICATION_TONES: Tone[] = ['primary', 'violet', 'info', 'success'];
 
 export function getMedicationTone(index: number): Tone {
@@ -26,10 +27,11 @@ export function formatSchedule({ timesOfDay }: Medication, localTime: LocalTime)
   return timesOfDay.length === 0 ? 'As needed' : `${formatTimes(timesOfDay, localTime)} daily`;
 }
 
-/** Like `formatRelativeDate`, for the middle of a sentence. */
+/** Like `formatRelativeDate`, for the middle of a sentence. A nearby date needs no year. */
 export function formatInlineDate(localDate: string, today: string): string {
-  const text = formatRelativeDate(localDate, today);
-  return /^\d/.test(text) ? text : text.toLowerCase();
+  const dayCount = Math.abs(countDaysBetween(today, localDate));
+  if (dayCount <= 1) return formatRelativeDate(localDate, today).toLowerCase();
+  return formatDate(localDate, dayCount < HALF_YEAR_DAY_COUNT ? 'short' : 'full');
 }
 
 /** Returns a phrase such as "since 3 Nov", "starts tomorrow, until 20 Jan" or "stopped today". */

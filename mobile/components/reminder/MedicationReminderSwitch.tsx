@@ -31,12 +31,14 @@ export function MedicationReminderSwitch({
   const enabledReminders = reminders.filter(({ enabled }) => enabled);
   const isEnabled = enabledReminders.length > 0;
   const times = (isEnabled ? enabledReminders : reminders).map(({ time }) => time);
-  const title = `Remind me at ${formatTimes(times, localTime)}`;
+  const timesText = formatTimes(times, localTime);
+  const hasOneTime = times.length === 1;
   return (
     <SwitchRow
       leading={<Icon name="alarm-outline" size={20} tone="muted" />}
-      title={title}
-      accessibilityLabel={`${title}: ${name}`}
+      title={hasOneTime ? `Remind me at ${timesText}` : 'Remind me'}
+      subtitle={hasOneTime ? null : timesText}
+      accessibilityLabel={`Remind me at ${timesText}: ${name}`}
       value={isEnabled}
       onChange={(enabled) => saveReminders(reminders.map((reminder) => ({ ...reminder, enabled })))}
     />
