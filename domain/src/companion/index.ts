@@ -1,1 +1,3 @@
 export * from './chat-message';
+export * from './contracts';
+export * from './prompt';

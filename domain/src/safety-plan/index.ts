@@ -1,1 +1,3 @@
+export * from './edit';
 export * from './safety-plan';
+export * from './schemas';

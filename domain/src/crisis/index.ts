@@ -1,0 +1,1 @@
+export * from './detect-crisis-language';

@@ -1,0 +1,76 @@
+// Phrases that several rules share. compile-phrases.ts defines the notation, and spellings.ts the
+// normalised forms: "can't" is `can not`, "were" is `was`, and "just" or "really" is dropped.
+
+export const WISH = `(want to | wants to | wanted to | wanting to | wish to | wish i could | would like to
+  | would love to | would rather | would sooner | would prefer to | long to | longing to | need to
+  | urge to | urges to | desire to | hope to | hoping to | tempted to | deserve to | desperate to)`;
+
+export const HOPE = `(wish | wishing | wished | hope | hoping | hoped | pray | praying | prayed | prays
+  | if only | beg* (god | the lord) | ask* (god | the lord))`;
+
+export const INTENT = `(going to | i will | about to | ready to | plan to | planning to | planning on
+  | planned to | decided to | intend to | time to | i might | i should | might as well | may as well
+  | have to | close to | fixing to | courage to | guts to | nerve to | strength to)`;
+
+export const THINK = `((think | thinks | thinking | thought | thoughts | fantasi* | daydream* | dream*
+  | obsess* | wonder*) [a lot | more | constantly | again | daily | often] (about | of | over)
+  | consider* | contemplat* | imagin* | pictur* | visuali* | feel like | feeling like | felt like)`;
+
+export const CANNOT = `(can not | could not | unable to | can nomore | not able to | can barely
+  | do not (think | know if | know that | believe) i can | not sure [if | that] i can
+  | how much (longer | more) [of this] i can | how long i can)`;
+
+export const UNWILLING = `(not want to | not want | nomore want to | no (desire | wish | will | reason) to
+  | not (wish | deserve) to | not feel like | never (asked | wanted) to | did not ask to)`;
+
+export const WEARY = `((tired | sick | weary | exhausted | fed up | had enough | done | finished | over
+  | through) (of | with | from) | hate)`;
+
+/** Ends a phrase where a further word would change its meaning, as in "be here for the meeting". */
+export const END = `(. | anymore | nomore | at all | forever | permanently | for good | and | but | or | so
+  | because | i | if | when | either | though | tonight | today | now | right now | rn | already | soon
+  | sometimes | again | lately | most | every | much longer | like this | please | anyway* | man | bro
+  | it is | that | the | my | nobody | everyone | everything | nothing | there is | what | this is)`;
+
+export const DEAD = `(dead | gone | not here | not around | not alive | nomore (here | around | alive)
+  | in the ground | (six | 6) feet under | out of the picture | never born)`;
+
+export const EXIST = `(exist | existing | be alive | being alive | stay alive | staying alive | been born
+  | be born | being born | (be | being | stay | live | living | exist) (on | in) (this | the) (earth
+  | planet | world))`;
+
+export const LIVE = `(${EXIST} | (live | living | life | breathing | be here | being here | be around
+  | this life | this world | my life | existence) ${END})`;
+
+export const OTHERS = `(everyone | they | people | world | family | kids | children | wife | husband
+  | partner | parents | mum | mom | dad | friends | he | she | you | daughter | son | baby | boys | girls
+  | girlfriend | boyfriend | lives | them | all)`;
+
+export const ANYONE = '(anyone | nobody | who | people | they | everyone)';
+
+export const PILLS = `(pills | paracetamol | tylenol | acetaminophen | aspirin | ibuprofen | advil
+  | xanax | benzos | valium | diazepam | oxy* | opioids | opiates | codeine | morphine | tramadol
+  | fentanyl | insulin | lithium | sertraline | zoloft | seroquel | quetiapine | ambien | zopiclone
+  | antidepressants | sleepers | prescription* | benadryl | klonopin | amitriptyline)`;
+
+export const WEAPON = `(gun | guns | pistol | shotgun | rifle | revolver | handgun | firearm | rope | noose
+  | blade | blades | razor | razors | knife | ligature | bullet | bullets | barrel | box cutter)`;
+
+export const HEIGHT = `(bridge | roof | rooftop | cliff | cliffs | ledge | overpass | balcony | building
+  | tracks | railway | parking (garage | structure) | car park | multi storey | tower | railing)`;
+
+export const VEHICLE = `(train | trains | bus | truck | lorry | car | cars | traffic | semi | tube | subway)`;
+
+export const BODY_PART = `(wrist | wrists | arm | arms | thigh | thighs | leg | legs | skin | stomach
+  | throat | vein | veins | forearm | forearms | hips)`;
+
+export const NUMBER = `(1* | 3* | 4* | 5* | 6* | 7* | 8* | 9* | 2* | ten | twelve | fifteen | twenty | thirty
+  | forty | fifty | sixty | hundred | dozens)`;
+
+export const SOON = `(tonight | tomorrow | today | soon | this (weekend | week | evening | time)
+  | by (morning | then | the time) | next (week | month | year) | monday | tuesday | wednesday | thursday
+  | friday | saturday | sunday | after (the | my | christmas))`;
+
+export const RELATIVE = `(friend | brother | sister | mum | mom | mother | dad | father | son | daughter
+  | cousin | uncle | aunt | husband | wife | partner | ex | coworker | colleague | neighbo* | classmate
+  | student | patient | client | roommate | grand* | mate | nan | niece | nephew | character | someone)`;
