@@ -3,6 +3,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { createChatCompletionsModel } from './adapters/chat-completions-model';
 import { createDevicePushGateway } from './adapters/device-push-gateway';
 import { createSmtpEmailSender } from './adapters/smtp-email-sender';
 import type { BackendContext } from './core';
@@ -24,6 +25,7 @@ export function createProductionContext(): BackendContext {
   return {
     firestore,
     auth: getAuth(app),
+    languageModel: createChatCompletionsModel(settings),
     clock: systemClock,
     pushGateway: createDevicePushGateway(firestore, settings),
     settings,

@@ -1,4 +1,5 @@
 import { auditFunctions } from './audit';
+import { companionFunctions } from './companion';
 import { consentFunctions } from './consent';
 import { absenceFunctions } from './absence';
 import { adminFunctions } from './admin';
@@ -11,6 +12,7 @@ import { encryptionFunctions } from './encryption';
 import { moodFunctions } from './mood';
 import { questionnaireFunctions } from './questionnaire';
 import { riskFlagFunctions } from './risk-flag';
+import { safetyPlanFunctions } from './safety-plan';
 import { signInFunctions } from './sign-in';
 import { userFunctions } from './user';
 import { messageFunctions } from './message';
@@ -34,6 +36,8 @@ const features: FeatureFunctions[] = [
   riskFlagFunctions,
   messageFunctions,
   notificationFunctions,
+  companionFunctions,
+  safetyPlanFunctions,
   riskAlertFunctions,
 ];
 

@@ -9,6 +9,7 @@ import { storePatient, storeStaff } from '../../dev/builders/store-accounts';
 import { createFakeClock } from '../../dev/fakes/fake-clock';
 import { createFakeEmailSender } from '../../dev/fakes/fake-email-sender';
 import { createFakePushGateway } from '../../dev/fakes/fake-push-gateway';
+import { scriptedLanguageModel } from '../../dev/fakes/scripted-language-model';
 import { createTestProjectId } from '../../dev/jest/test-projects';
 import { readDocument, readQuery } from '../src/core';
 import { invokeCallable } from '../src/core/invoke-callable';
@@ -18,6 +19,7 @@ function createFakes() {
     clock: createFakeClock(),
     settings: { ...devBackendSettings },
     emailSender: createFakeEmailSender(),
+    languageModel: scriptedLanguageModel,
     pushGateway: createFakePushGateway(),
   };
 }

@@ -7,6 +7,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { createSmtpEmailSender } from '../../backend/src/adapters/smtp-email-sender';
 import type { BackendContext } from '../../backend/src/core';
+import { scriptedLanguageModel } from '../fakes/scripted-language-model';
 import { projectId } from '../ports';
 import { createConsolePushGateway } from './console-push-gateway';
 import { devBackendSettings as settings } from './settings';
@@ -30,6 +31,7 @@ export function createDevContext(): BackendContext {
   return {
     firestore,
     auth: getAuth(app),
+    languageModel: scriptedLanguageModel,
     clock: offsetClock,
     pushGateway: createConsolePushGateway(),
     settings,

@@ -1,6 +1,8 @@
 import type { BackendContext } from '../../backend/src/core';
 import { seedAccounts } from './accounts-seed';
+import { seedAdministration } from './admin-seed';
 import { seedAppointments } from './appointment-seed';
+import { seedCompanion } from './companion-seed';
 import { seedHistory } from './history-seed';
 import { seedMessages } from './message-seed';
 import { seedAlerts } from './notification-seed';
@@ -15,5 +17,7 @@ export async function seedClinic(context: BackendContext): Promise<void> {
   await seedMessages(context, clinic);
   await seedAlerts(context, clinic);
   await seedMedications(context, clinic);
+  await seedAdministration(context, clinic);
+  await seedCompanion(context, clinic);
   await seedPointsBalances(context, clinic);
 }

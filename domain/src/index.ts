@@ -7,6 +7,7 @@ export * from './call';
 export * from './companion';
 export * from './consent';
 export * from './core';
+export * from './crisis';
 export * from './health';
 export * from './journal';
 export * from './medication';

@@ -10,6 +10,7 @@ import type { Dialer } from './dialer';
 import type { KeyValueStorage } from './key-value-storage';
 import type { LocalNotifications } from './local-notifications';
 import type { Network } from './network';
+import type { PortalFiles } from './portal-files';
 import type { PushGateway } from './push-gateway';
 import type { CallFunction, ServerClient } from './server-client';
 
@@ -39,5 +40,6 @@ export interface PatientDependencies extends AppDependencies, PhoneAdapters {
 }
 
 export interface PortalDependencies extends AppDependencies {
+  files: PortalFiles;
   server: ServerClient;
 }

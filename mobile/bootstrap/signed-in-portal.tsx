@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase/firestore';
 import type { ReactNode } from 'react';
 
 import type { AppDependencies, PortalDependencies } from '@/adapters/dependencies';
+import { browserFiles } from '@/adapters/browser-files';
 import { createServerClient } from '@/adapters/firestore-server-client';
 import { PortalStoresContext } from '@/hooks/use-portal';
 import type { Session } from '@/stores/core/session';
@@ -19,6 +20,7 @@ export function createPortalDependencies(
   const server = createServerClient(getFirestore(firebaseApp), appDependencies.call);
   return {
     ...appDependencies,
+    files: browserFiles,
     server,
   };
 }

@@ -1,6 +1,8 @@
 import type { PatientDependencies } from '@/adapters/dependencies';
 
 import { type AppointmentStore, createAppointmentStore } from './appointment-store';
+import { type CompanionStore, createCompanionStore } from './companion-store';
+import { type SafetyPlanStore, createSafetyPlanStore } from './safety-plan-store';
 import type { PatientContext } from './core/patient-context';
 import type { Session } from './core/session';
 import { type MoodStore, createMoodStore } from './mood-store';
@@ -15,6 +17,8 @@ import { type QuestionnaireStore, createQuestionnaireStore } from './questionnai
 /** One patient's stores, created at sign-in and dropped at sign-out. */
 export interface PatientStores extends PatientContext {
   appointment: AppointmentStore;
+  companion: CompanionStore;
+  safetyPlan: SafetyPlanStore;
   mood: MoodStore;
   medication: MedicationStore;
   reminder: ReminderStore;
@@ -33,6 +37,8 @@ export async function openPatientStores(
   const questionnaire = createQuestionnaireStore(context);
   const stores: PatientStores = {
     ...context,
+    companion: createCompanionStore(context),
+    safetyPlan: createSafetyPlanStore(context),
     medication: createMedicationStore(context),
     reminder: createReminderStore(context),
     appointment: createAppointmentStore(context),

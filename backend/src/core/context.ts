@@ -3,6 +3,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { EmailSender } from '../adapters/email-sender';
+import type { LanguageModel } from '../adapters/language-model';
 import type { PushGateway } from '../adapters/push-gateway';
 import type { BackendSettings } from './settings';
 
@@ -13,5 +14,7 @@ export interface BackendContext {
   clock: Clock;
   settings: BackendSettings;
   emailSender: EmailSender;
+  /** Null when the clinic has configured no model. */
+  languageModel: LanguageModel | null;
   pushGateway: PushGateway;
 }
