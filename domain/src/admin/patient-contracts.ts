@@ -6,7 +6,6 @@ import {
   emailSchema,
   emptySchema,
   idSchema,
-  localDateSchema,
   optionalPhoneSchema,
 } from '../core';
 import { issuedInvitationSchema } from './invitation-contracts';
@@ -23,8 +22,8 @@ export const patientDetailsSchema = z.object({
   email: emailSchema,
   dateOfBirth: z
     .string()
-    .trim()
-    .pipe(localDateSchema.regex(/^(19|20)/, 'Check the year of birth.')),
+    .date('Enter the date of birth.')
+    .regex(/^(19|20)/, 'Check the year of birth.'),
   phone: optionalPhoneSchema,
 });
 export type PatientDetails = z.infer<typeof patientDetailsSchema>;

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { type Columns, identifyColumns } from './columns';
 
 const DELIMITERS = [',', ';', '\t'];
+const BLANK_CHARACTERS = [...DELIMITERS, ' ', '\n'];
 const HEADER_SEARCH_RECORD_COUNT = 50;
 const MAX_HEADER_CELL_COUNT = 500;
 
@@ -39,12 +40,22 @@ function readRecords(text: string, delimiter: string, maxCount: number): CsvReco
   return records;
 }
 
+/** A spreadsheet can save a million empty rows below the data, which are slow to parse. */
+function removeTrailingBlankLines(text: string): string {
+  let index = text.length - 1;
+  while (index >= 0 && BLANK_CHARACTERS.includes(text.charAt(index))) index -= 1;
+  const lineEnd = text.indexOf('\n', index);
+  return lineEnd === -1 ? text : text.slice(0, lineEnd);
+}
+
 /**
  * Finds the header, which is the early record that names the most known columns under any
  * delimiter. Papa's own delimiter detection fails when a title precedes the header.
  */
 export function readCsvTable(text: string, maxRecordCount: number): CsvTable | null {
-  const normalizedText = text.replace(/^\uFEFF+/, '').replace(/\r\n?/g, '\n');
+  const normalizedText = removeTrailingBlankLines(
+    text.replace(/^\uFEFF+/, '').replace(/\r\n?/g, '\n')
+  );
   const candidates = DELIMITERS.flatMap((delimiter) =>
     readRecords(normalizedText, delimiter, HEADER_SEARCH_RECORD_COUNT).map((record, index) => {
       const columns = identifyColumns(record.cells.slice(0, MAX_HEADER_CELL_COUNT));
