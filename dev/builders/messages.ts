@@ -31,7 +31,7 @@ export function buildNotification(
     patientId: userId,
     kind: 'message',
     title: 'New message',
-    body: 'Open Seaglass to read it.',
+    body: 'It is waiting for you in Messages.',
     link: '/messages',
     createdAt,
     readAt: null,

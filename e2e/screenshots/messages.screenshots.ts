@@ -4,6 +4,7 @@ import {
   getPatientDocumentPath,
   getPatientPath,
 } from '@seaglass/domain/core';
+import { createMessage } from '@seaglass/domain/message';
 import type { User } from '@seaglass/domain/user';
 
 import { submitQuestionnaire } from '../../backend/src/questionnaire/submit-questionnaire';
@@ -50,6 +51,19 @@ function storeThread(backend: E2eBackend, patient: User, expert: User): Promise<
       ])
     )
   );
+}
+
+async function storeUrgentMessage(backend: E2eBackend, expert: User): Promise<void> {
+  const { id: patientId } = await backend.addPatient({
+    expert,
+    user: { displayName: 'Jon Weber' },
+  });
+  const createdAt = backend.context.clock.getCurrentTime();
+  const body = "I don't want to be alive anymore";
+  const message = createMessage({ id: 'urgent', patientId, senderId: patientId, body, createdAt });
+  await backend.setDocuments({
+    [getPatientDocumentPath(patientId, 'messages', message.id)]: message,
+  });
 }
 
 function raiseFlag({ context }: E2eBackend, caller: User): Promise<unknown> {
@@ -151,6 +165,7 @@ test('expert inbox and alerts', async ({ backend, portalPage: page }) => {
   const patient = await backend.addPatient({ expert });
   await backend.addPatient({ expert, user: { displayName: 'Priya Nair' } });
   await storeThread(backend, patient, expert);
+  await storeUrgentMessage(backend, expert);
   await signIn(page, expert.email);
   await page.getByRole('link', { name: /^Messages/ }).click();
   await page.getByRole('link', { name: /^Sam Rivera/ }).click();

@@ -21,7 +21,7 @@ async function emailRecipients(context: BackendContext, dueMessage: Message): Pr
         ...event,
         id: `unread-${event.id}`,
         title: 'You have an unread message',
-        email: { paragraphs: ['A message is waiting for you.', event.body] },
+        email: { paragraphs: ['A message is waiting for you. Open Seaglass to read it.'] },
       });
     }
   });

@@ -12,12 +12,19 @@ export function listMessageEvents(patient: Patient, message: Message): Notificat
     title: 'New message',
   } as const;
   if (!isFromPatient(message)) {
-    return [{ ...event, userId: patient.id, body: 'Open Seaglass to read it.', link: '/messages' }];
+    return [
+      {
+        ...event,
+        userId: patient.id,
+        body: 'It is waiting for you in Messages.',
+        link: '/messages',
+      },
+    ];
   }
   return patient.expertIds.map((expertId) => ({
     ...event,
     userId: expertId,
-    body: 'Open your inbox to read it.',
+    body: 'It is waiting in your inbox.',
     link: `/expert/messages?patientId=${patient.id}`,
   }));
 }

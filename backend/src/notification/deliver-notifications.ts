@@ -63,7 +63,9 @@ async function attemptDelivery(context: BackendContext, deliveryId: string): Pro
   ]);
   const now = context.clock.getCurrentTime();
   const progress = getProgress([push.pushStatus, emailStatus], delivery.attemptCount, now);
-  await context.firestore.doc(path).update({ ...push, emailStatus, ...progress });
+  // A calendar attachment holds the recipient's address, so the content stays only for a retry.
+  const email = emailStatus === 'pending' ? delivery.email : null;
+  await context.firestore.doc(path).update({ ...push, email, emailStatus, ...progress });
 }
 
 export const deliverNotification = defineTrigger<NotificationDelivery>({

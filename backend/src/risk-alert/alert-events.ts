@@ -6,7 +6,7 @@ import type { NotificationEvent } from '../notification/add-notification';
 
 /** These texts reach lock screens and mailboxes, so they name no flag, score or patient. */
 const ALERT_TEXTS = {
-  new: { title: 'Your review is needed', body: 'Open the portal to see what needs you.' },
+  new: { title: 'Your review is needed', body: 'Please take a look as soon as you can.' },
   reminder: {
     title: 'Your review is still needed',
     body: 'Something in the portal has not been acknowledged yet.',

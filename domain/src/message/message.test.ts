@@ -41,6 +41,15 @@ it('cuts a preview between characters, never inside an emoji', () => {
   expect(summarizeThread(message, []).lastMessagePreview).toBe(`a${'🙂'.repeat(119)}`);
 });
 
+it.each([
+  ['an unread message from the patient', {}, true],
+  ['a read message', { readAt: 12 }, false],
+  ["an expert's message", { senderId: 'ada' }, false],
+])('judges the urgency of crisis language in %s', (_, overrides, isUrgent) => {
+  const message = { ...receivedMessage, body: 'I want to kill myself', ...overrides };
+  expect(summarizeThread(receivedMessage, [message, receivedMessage]).isUrgent).toBe(isUrgent);
+});
+
 it('sorts the inbox by urgency, then unread, then recency', () => {
   const threads = {
     none: null,

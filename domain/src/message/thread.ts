@@ -1,3 +1,4 @@
+import { detectCrisisLanguage } from '../crisis';
 import type { PatientSummary, ThreadSummary } from '../summary';
 import { type Message, PENDING_RECEIVED_AT } from './message';
 
@@ -34,7 +35,10 @@ export function summarizeUnreadMessages(
   const unreadMessages = messages.filter(
     (message) => isFromPatient(message) && isReceived(message) && message.readAt === null
   );
-  return { unreadCount: unreadMessages.length, isUrgent: false };
+  return {
+    unreadCount: unreadMessages.length,
+    isUrgent: unreadMessages.some(({ body }) => detectCrisisLanguage(body)),
+  };
 }
 
 /** `messages` must hold every unread message of the thread. */

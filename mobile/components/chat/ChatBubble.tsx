@@ -40,7 +40,7 @@ export function ChatBubble({ item, hasDayLabel }: ChatBubbleProps): ReactNode {
         role="group"
         className={joinClassNames(
           'max-w-[85%] gap-1.5 rounded-card px-4 py-3',
-          isOwn ? 'rounded-br-md bg-primary' : 'rounded-bl-md bg-surface'
+          isOwn ? 'rounded-br-md bg-primary' : 'rounded-bl-md border border-border bg-surface'
         )}>
         <Text selectable tone={isOwn ? 'onPrimary' : 'text'}>
           {text}

@@ -66,7 +66,7 @@ export function ChatComposer({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
-          className="min-h-12 min-w-0 flex-1 px-4 py-3 font-normal text-body text-text web:outline-none web:[field-sizing:content]"
+          className="min-h-12 min-w-0 flex-1 px-4 py-3 font-normal text-body text-text web:outline-none web:[field-sizing:content] web:placeholder:text-muted"
           style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
           {...getComposerInputProps(() => canSend && onSend())}
         />
@@ -79,7 +79,7 @@ export function ChatComposer({
         />
       </View>
       <FieldError message={errorMessage} />
-      <View className="flex-row items-center gap-3 px-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 px-3">
         {visibility ? <VisibilityNote text={visibility} isPrivate={isPrivate} /> : null}
         {length >= characterLimit * COUNTER_THRESHOLD_RATIO && (
           <CharacterCounter length={length} limit={characterLimit} />

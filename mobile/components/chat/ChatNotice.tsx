@@ -12,7 +12,7 @@ interface ChatNoticeProps {
 /** A line that stays above a chat. Its text grows less, so that the thread keeps room to scroll. */
 export function ChatNotice({ icon, text }: ChatNoticeProps): ReactNode {
   return (
-    <View className="mx-5 mb-1.5 flex-row items-center gap-2.5 rounded-input bg-surface px-3 py-2.5">
+    <View className="mx-5 mb-1.5 flex-row items-center gap-2.5 rounded-input border border-border bg-surface px-3 py-2.5">
       <Icon name={icon} size={18} tone="muted" />
       <Text
         variant="label"

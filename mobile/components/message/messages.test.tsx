@@ -95,6 +95,15 @@ it('keeps text past 4,000 characters and does not send it', async () => {
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
+it('opens the crisis sheet for crisis language while offline, and still queues the message', async () => {
+  const { setOnline, getStores } = await renderScreen('/messages');
+  await setOnline(false);
+  fireEvent.changeText(screen.getByLabelText('Message'), 'I want to kill myself');
+  await pressButton('Send');
+  expect(await screen.findByRole('button', { name: /Call 988/ })).toBeOnTheScreen();
+  expect(getStores().outbox.store.getState().items).toHaveLength(1);
+});
+
 it('restores a draft after a restart', async () => {
   const { restartApp } = await renderScreen('/messages');
   await act(async () => fireEvent.changeText(screen.getByLabelText('Message'), 'Half a thought'));
