@@ -1,8 +1,6 @@
 import { calculateMean } from '@seaglass/domain/core';
 import { isLowDay } from '@seaglass/domain/mood';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 import { useThemeColors } from '@/components/ui/use-theme-colors';
 import { getMoodColor } from '@/constants/mood-scale';
 
@@ -20,27 +18,32 @@ function describeMoodBars(means: readonly (number | null)[]): string {
   return `Mood on ${loggedMeans.length} of ${means.length} days, ${lowDayCount} low, average ${average.toFixed(1)} of 5`;
 }
 
-/** One bar per day, oldest first. A day without a mood is a grey dash. */
+/**
+ * One bar per day, oldest first. A day without a mood is a grey dash. A page has hundreds of bars,
+ * so they are plain DOM elements and not react-native-svg components.
+ */
 export function MoodBars({ means }: { means: readonly (number | null)[] }): ReactNode {
   const colors = useThemeColors();
   return (
-    <View role="img" aria-label={describeMoodBars(means)}>
-      <Svg aria-hidden width={means.length * BAR_STEP} height={CHART_HEIGHT}>
-        {means.map((mean, index) => {
-          const height = mean === null ? GAP_HEIGHT : mean * POINT_HEIGHT;
-          return (
-            <Rect
-              key={index}
-              x={index * BAR_STEP}
-              y={CHART_HEIGHT - height}
-              width={BAR_WIDTH}
-              height={height}
-              rx={Math.min(3, height / 2)}
-              fill={mean === null ? colors.border : getMoodColor(mean)}
-            />
-          );
-        })}
-      </Svg>
-    </View>
+    <svg
+      role="img"
+      aria-label={describeMoodBars(means)}
+      width={means.length * BAR_STEP}
+      height={CHART_HEIGHT}>
+      {means.map((mean, index) => {
+        const height = mean === null ? GAP_HEIGHT : mean * POINT_HEIGHT;
+        return (
+          <rect
+            key={index}
+            x={index * BAR_STEP}
+            y={CHART_HEIGHT - height}
+            width={BAR_WIDTH}
+            height={height}
+            rx={Math.min(3, height / 2)}
+            fill={mean === null ? colors.border : getMoodColor(mean)}
+          />
+        );
+      })}
+    </svg>
   );
 }

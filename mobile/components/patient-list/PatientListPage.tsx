@@ -1,5 +1,5 @@
 import { DEFAULT_PATIENT_SORT } from '@seaglass/domain/summary';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { DataView } from '@/components/data/DataView';
 import { PortalPage } from '@/components/portal/PortalPage';
@@ -15,7 +15,10 @@ import { PatientTable } from './PatientTable';
 export function PatientListPage(): ReactNode {
   const result = usePatientSummaries();
   const { view } = usePortalStore(createPatientListStore);
-  const { query, sort } = useStore(view);
+  const currentView = useStore(view);
+  const { query, sort } = currentView;
+  // The table renders in the background, so typing never waits for it.
+  const deferredView = useDeferredValue(currentView);
   const isDefaultSort =
     sort.key === DEFAULT_PATIENT_SORT.key && sort.direction === DEFAULT_PATIENT_SORT.direction;
   return (
@@ -38,7 +41,7 @@ export function PatientListPage(): ReactNode {
       <DataView result={result} skeletonHeights={[48, 64, 64, 64, 64]}>
         {(summaries) =>
           summaries.length > 0 ? (
-            <PatientTable summaries={summaries} />
+            <PatientTable summaries={summaries} {...deferredView} />
           ) : (
             <Card>
               <EmptyState

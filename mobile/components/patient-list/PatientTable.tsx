@@ -8,15 +8,18 @@ import {
   type PatientSortKey,
   type PatientSummary,
 } from '@seaglass/domain/summary';
-import { useMemo, type ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { memo, useMemo, type ReactNode } from 'react';
 import { DataTable } from '@/components/portal/DataTable';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAccount } from '@/hooks/use-account';
 import { useLocalTime } from '@/hooks/use-local-time';
 import { usePortalStore } from '@/hooks/use-portal';
-import { createPatientListStore, DEFAULT_PATIENT_LIST_VIEW } from '@/stores/patient-list-store';
+import {
+  createPatientListStore,
+  DEFAULT_PATIENT_LIST_VIEW,
+  type PatientListView,
+} from '@/stores/patient-list-store';
 import { listPatientColumns } from './patient-columns';
 import { PatientFilterTabs } from './PatientFilterTabs';
 
@@ -24,10 +27,18 @@ function countFlaggedRows(rows: readonly PatientRow[]): number {
   return filterPatientRows(rows, 'flagged').length;
 }
 
-export function PatientTable({ summaries }: { summaries: readonly PatientSummary[] }): ReactNode {
+interface PatientTableProps extends PatientListView {
+  summaries: readonly PatientSummary[];
+}
+
+export const PatientTable = memo(function PatientTable({
+  summaries,
+  query,
+  filter,
+  sort,
+}: PatientTableProps): ReactNode {
   const { user } = useAccount();
   const { view } = usePortalStore(createPatientListStore);
-  const { query, filter, sort } = useStore(view);
   const viewerTime = useLocalTime();
   const rows = useMemo(
     () => summaries.map((summary) => createPatientRow(summary, viewerTime.now)),
@@ -72,4 +83,4 @@ export function PatientTable({ summaries }: { summaries: readonly PatientSummary
       />
     </>
   );
-}
+});

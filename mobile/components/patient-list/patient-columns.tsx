@@ -37,6 +37,7 @@ export function listPatientColumns(viewerTime: LocalTime, expertId: string): Pat
       key: 'priority',
       header: 'Needs attention',
       width: 200,
+      isBesideCardTitle: true,
       renderCell: (row) => renderAttentionBadges(row, viewerTime.now),
     },
     {

@@ -22,13 +22,15 @@ export function FormPortalDateField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  // The schema's message names the stored format, which is not the one that the browser shows.
+  const emptyMessage = `Enter a complete ${fieldProps.type ?? 'date'}.`;
   return (
     <PortalDateField
       ref={ref}
       value={value ?? ''}
       onChange={(date) => onChange(isNullable && date === '' ? null : date)}
       onBlur={onBlur}
-      error={fieldState.error?.message}
+      error={fieldState.error && (value === '' ? emptyMessage : fieldState.error.message)}
       {...fieldProps}
     />
   );

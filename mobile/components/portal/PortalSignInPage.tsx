@@ -29,7 +29,7 @@ function Introduction(): ReactNode {
       <View className="absolute -bottom-44 -right-40 opacity-[0.08]">
         <Logo size={460} />
       </View>
-      <Text variant="display" tone="onSidebar" className="max-w-xs">
+      <Text variant="display" tone="onSidebar">
         See who needs you first.
       </Text>
       {HIGHLIGHTS.map(({ icon, text }) => (

@@ -12,17 +12,28 @@ export function TableCard<Row>({ row, columns, href, isUrgent }: TableRowProps<R
   const fields = fieldColumns
     .map((column) => ({ column, content: column.renderCell(row) }))
     .filter(({ content }) => content !== null);
+  const titleFields = fields.filter(({ column }) => column.isBesideCardTitle);
+  const bodyFields = fields.filter(({ column }) => !column.isBesideCardTitle);
   return (
     <RowSurface role="listitem" href={href} isUrgent={isUrgent} className="gap-2 pb-4 pt-3">
       <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <CellContent href={href}>{titleColumn?.renderCell(row)}</CellContent>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <View className="shrink grow basis-52">
+            <CellContent href={href}>{titleColumn?.renderCell(row)}</CellContent>
+          </View>
+          {titleFields.map(({ column, content }) => (
+            <CellContent key={column.key}>{content}</CellContent>
+          ))}
         </View>
         {href ? <Icon name="chevron-forward" size={18} tone="muted" /> : null}
       </View>
       <View className="flex-row flex-wrap gap-x-6 gap-y-3">
-        {fields.map(({ column, content }) => (
-          <View key={column.key} className="max-w-full gap-1">
+        {bodyFields.map(({ column, content }) => (
+          <View
+            key={column.key}
+            className={
+              column.isHeaderHidden ? 'ml-auto max-w-full justify-end' : 'max-w-full gap-1'
+            }>
             {!column.isHeaderHidden && (
               <Text variant="caption" tone="muted">
                 {column.header}

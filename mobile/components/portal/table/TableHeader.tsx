@@ -44,7 +44,10 @@ export function CardSortBar<Row>({ columns, ...sortProps }: TableHeaderProps<Row
   if (!sortProps.onSort) return null;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-      <View role="group" aria-label="Sort" className="flex-row items-center gap-5 px-4">
+      <View role="group" aria-label="Sort" className="flex-row items-center gap-4 px-4">
+        <Text variant="label" weight="bold">
+          Sort by
+        </Text>
         {columns
           .filter((column) => column.isSortable)
           .map((column) => (

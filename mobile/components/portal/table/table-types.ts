@@ -9,6 +9,8 @@ export interface TableColumn<Row> {
   width: number;
   /** Takes no share of the spare width. */
   isFixedWidth?: boolean;
+  /** In a card, shows the content beside the title and without its header. */
+  isBesideCardTitle?: boolean;
   isSortable?: boolean;
   /** A string is shown as body text. In a card, null omits the field. */
   renderCell: (row: Row) => ReactNode;
@@ -20,7 +22,7 @@ export interface TableSort {
 }
 
 export interface TablePaging {
-  /** Such as "1–50 of 212". */
+  /** Such as "1–25 of 212". */
   summary: string;
   /** Null on the first page. */
   onPrevious: (() => void) | null;

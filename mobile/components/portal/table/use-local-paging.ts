@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { TablePaging } from './table-types';
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 25;
 
 interface LocalPage<Row> {
   pageRows: readonly Row[];
