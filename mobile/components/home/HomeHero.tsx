@@ -42,7 +42,12 @@ export function HomeHero(): ReactNode {
         </Text>
         <PointsPill />
       </View>
-      <Text variant="title" tone="onHero" headingLevel={2} className="-mt-1">
+      <Text
+        variant="title"
+        tone="onHero"
+        headingLevel={2}
+        maxFontSizeMultiplier={1.5}
+        className="-mt-1">
         {`${greeting}\nHow are you feeling${latestEntry ? ' now' : ''}?`}
       </Text>
       <View className="-mx-1.5 flex-row pt-3.5">

@@ -286,7 +286,7 @@ describe('questionnaires', () => {
     expect(screen.getByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
     // Once in the sheet, and once on the result screen behind it.
     const listNotices = (text) => screen.queryAllByText(text, { includeHiddenElements: true });
-    expect(listNotices(/Dr. Okafor has not received/)).toHaveLength(2);
+    expect(listNotices(/Dr. Okafor has not received your answers/)).toHaveLength(2);
 
     await setOnline(true);
     expect(handler.mock.calls).toMatchObject([[{ answers: [...ZERO_ANSWERS, 2] }]]);

@@ -23,7 +23,7 @@ export function SignInScreen(): ReactNode {
     state.status === 'signedOut' ? state.reason : null
   );
   const background = (
-    <View className="absolute inset-x-0 top-0 h-3/4">
+    <View className="absolute inset-x-0 top-0 h-3/5">
       <HeroBackground />
     </View>
   );

@@ -75,7 +75,9 @@ export function TextField({
             }}
             // A line height shifts single-line text off centre on iOS.
             className={joinClassNames(
-              'min-w-0 flex-1 px-3.5 py-3 font-normal text-text web:outline-none web:placeholder:text-muted',
+              'min-w-0 flex-1 px-3.5 py-3 font-normal text-text web:outline-none',
+              // Tailwind's reset turns an empty input a grey that is below 4.5:1.
+              'web:placeholder-shown:text-muted',
               multiline ? 'text-body' : 'text-[16px]'
             )}
             style={{ minHeight }}
