@@ -104,8 +104,8 @@ test('patient appointments', async ({ backend, patientPage: page }) => {
 
   await clinic.addHistory();
   await press(page, 'Back');
-  await captureWithText(page, /Confirmed/, 'appointments-upcoming');
-  await press(page, /Confirmed/);
+  await captureWithText(page, /^Join$/, 'appointments-upcoming');
+  await press(page, /^Dr. Okafor,/);
   await captureWithText(page, 'Send a message', 'appointments-detail-join');
   await press(page, 'Back');
   await press(page, 'Past', 'radio');

@@ -11,17 +11,17 @@ export function AppointmentStatCards(): ReactNode {
   return (
     <>
       <StatCard
-        label={agendaCount === 1 ? 'visit today' : 'visits today'}
+        label="Visits today"
         value={agendaCount}
         icon="videocam-outline"
         tone="info"
         href="/expert/appointments"
       />
       <StatCard
-        label={requestCount === 1 ? 'request to confirm' : 'requests to confirm'}
+        label="Requests to confirm"
         value={requestCount}
-        icon="calendar-outline"
-        tone="violet"
+        icon="hourglass-outline"
+        tone="warning"
         href="/expert/appointments"
       />
     </>

@@ -19,15 +19,35 @@ export function AppointmentRow({ appointment }: { appointment: Appointment }): R
   const { now, formatStartDay, formatTime } = useAppointmentTime();
   const { id, startAt, expertName } = appointment;
   const badge = getStatusBadge(appointment);
-  const isActive = isAppointmentActive(appointment);
+  const name = getShortName(expertName);
+  const day = formatStartDay(startAt);
+  const time = formatTime(startAt);
+
+  function openDetail(): void {
+    router.push(`/appointments/${id}`);
+  }
+
+  if (!isAppointmentActive(appointment)) {
+    const subtitle = `${badge.label} · ${time} · ${name}`;
+    return (
+      <ListRow
+        icon={badge.icon}
+        tone={badge.tone}
+        title={day}
+        subtitle={subtitle}
+        onPress={openDetail}
+      />
+    );
+  }
+  // The texts are shorter beside the Join button.
   const canJoin = canApplyAction(appointment, { type: 'join', actor: 'patient' }, now);
   return (
     <ListRow
-      icon={isActive ? 'videocam-outline' : badge.icon}
-      tone={isActive ? 'info' : badge.tone}
-      title={`Video visit with ${getShortName(expertName)}`}
-      subtitle={`${formatStartDay(startAt)} at ${formatTime(startAt)} · ${badge.label}`}
-      onPress={() => router.push(`/appointments/${id}`)}
+      icon="videocam-outline"
+      tone="info"
+      title={canJoin ? name : `Video visit with ${name}`}
+      subtitle={canJoin ? `${day} at ${time}` : `${day} at ${time} · ${badge.label}`}
+      onPress={openDetail}
       action={
         canJoin && (
           <Button label="Join" isCompact onPress={() => router.push(getCallLink(id, 'patient'))} />
