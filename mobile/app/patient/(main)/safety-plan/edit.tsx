@@ -1,0 +1,1 @@
+export { EditSafetyPlanScreen as default } from '@/components/safety-plan/EditSafetyPlanScreen';

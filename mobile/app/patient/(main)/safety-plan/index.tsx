@@ -1,0 +1,1 @@
+export { SafetyPlanScreen as default } from '@/components/safety-plan/SafetyPlanScreen';
