@@ -106,12 +106,28 @@ export function createServerClient(firestore: Firestore, call: CallFunction): Se
         getDocumentData<Data>,
         observer
       ),
-    subscribeToQuery: <Data>(spec: QuerySpec, observer: Observer<Data[]>) =>
-      subscribeToServer(
-        (next, fail) => onSnapshot(buildQuery(spec), LISTEN_OPTIONS, next, fail),
-        getQueryData<Data>,
+    subscribeToQuery<Data>(spec: QuerySpec, observer: Observer<Data[]>) {
+      // `data()` decodes a document on every call, so only changed documents are decoded again.
+      const dataById = new Map<string, Data>();
+      function applyChanges(snapshot: QuerySnapshot): QuerySnapshot {
+        for (const { type, doc: document } of snapshot.docChanges()) {
+          if (type === 'removed') dataById.delete(document.id);
+          else dataById.set(document.id, document.data() as Data);
+        }
+        return snapshot;
+      }
+      return subscribeToServer<QuerySnapshot, Data[]>(
+        (next, fail) =>
+          onSnapshot(
+            buildQuery(spec),
+            LISTEN_OPTIONS,
+            (snapshot) => next(applyChanges(snapshot)),
+            fail
+          ),
+        (snapshot) => snapshot.docs.map(({ id }) => dataById.get(id) as Data),
         observer
-      ),
+      );
+    },
     setDocument: (path, data) => setDoc(doc(firestore, path), data).catch(rethrowError),
     updateDocument: (path, fields) => updateDoc(doc(firestore, path), fields).catch(rethrowError),
     deleteDocument: (path) => deleteDoc(doc(firestore, path)).catch(rethrowError),

@@ -8,7 +8,7 @@ import { createSignInService } from '@/services/sign-in-service';
 
 import { createTestPhone } from './test-phone';
 
-const routes = getMockContext(path.join(__dirname, '../app/patient'));
+const ROUTES_DIRECTORY = path.join(__dirname, '../app/patient');
 let startedApps = [];
 
 afterEach(async () => {
@@ -23,6 +23,8 @@ async function launchApp(url, phone) {
     app = startPatientApp(phone);
   });
   startedApps.push(app);
+  // On Android, Expo Router ignores `location` and restores its last state for a reused context.
+  const routes = getMockContext(ROUTES_DIRECTORY);
   render(<PatientRoot app={app} context={routes} location={url} />);
   await screen.findAllByRole('button', { name: 'Crisis help' });
   await act(async () => {});

@@ -16,6 +16,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 
 import { HomeHero } from './HomeHero';
+import { HomeShortcuts } from './HomeShortcuts';
 
 function Wordmark(): ReactNode {
   return (
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactNode {
       <HomeHero />
       <SupportCard />
       <TimezoneQuestion />
+      <HomeShortcuts />
       <SectionLabel>Up next</SectionLabel>
       <ListGroup>
         <NextDoseRow />

@@ -14,6 +14,7 @@ const MAX_LABEL_SCALE = 1.1;
 const TABS: { name: string; title: string; icon: IconName; focusedIcon: IconName }[] = [
   { name: 'index', title: 'Home', icon: 'home-outline', focusedIcon: 'home' },
   { name: 'trends', title: 'Trends', icon: 'analytics-outline', focusedIcon: 'analytics' },
+  { name: 'companion', title: 'Companion', icon: 'sparkles-outline', focusedIcon: 'sparkles' },
   { name: 'care', title: 'Care', icon: 'heart-outline', focusedIcon: 'heart' },
   { name: 'you', title: 'You', icon: 'person-outline', focusedIcon: 'person' },
 ];

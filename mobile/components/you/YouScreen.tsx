@@ -2,10 +2,13 @@ import { formatTimezone } from '@seaglass/domain/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ExerciseList } from '@/components/exercise/ExerciseList';
 import { PatientScreen } from '@/components/layout/PatientScreen';
+import { SafetyPlanRow } from '@/components/safety-plan/SafetyPlanRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { usePatient } from '@/hooks/use-patient';
 
 import { SignOutRow } from './SignOutRow';
@@ -23,6 +26,12 @@ export function YouScreen(): ReactNode {
           onPress={() => router.push('/settings/profile')}
         />
       </ListGroup>
+      <SectionLabel>For you</SectionLabel>
+      <ListGroup>
+        <SafetyPlanRow />
+      </ListGroup>
+      <SectionLabel>Exercises</SectionLabel>
+      <ExerciseList />
       <ListGroup>
         <SignOutRow />
       </ListGroup>
