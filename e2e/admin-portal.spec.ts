@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Locator, Page } from '@playwright/test';
 import { DAY_MS, getAppointmentPath } from '@seaglass/domain/core';
 
@@ -9,6 +7,7 @@ import {
   INVITATION_CODE_PATTERN,
   chooseCsvFile,
   chooseOption,
+  createUniqueWord,
   disablePrintDialog,
   getButton,
   getPrintedLetters,
@@ -17,10 +16,6 @@ import {
 
 const LITERAL_NAME = '今天 مرحبا 🙂 <b>& =1+1';
 const MAX_TAB_COUNT = 60;
-
-function createUniqueWord() {
-  return `x${randomUUID().slice(0, 8)}`;
-}
 
 async function tabTo(page: Page, target: Locator) {
   await expect(target).toBeVisible();
@@ -153,25 +148,33 @@ test('every admin page fits 768 px and has no axe violation', async ({ backend, 
   await backend.addPatient();
   const page = await createPage('portal', { viewport: { width: 768, height: 1024 } });
   await signIn(page, (await backend.addAdmin()).email);
-  const loadedTexts = {
-    coordination: 'They can’t book a visit',
-    patients: /^1–\d+ of/,
-    import: 'What the file needs',
-    staff: 'Manage',
-    assignments: /^1–\d+ of/,
-    'assignments?tab=cover': /No absence is planned|Covered by/,
-    'assignments?tab=history': /No assignments yet|^1–\d+ of/,
-    'audit-log': /Nothing recorded yet|^1–\d+ of/,
-    settings: 'Offer the companion',
-  };
-  for (const [path, text] of Object.entries(loadedTexts)) {
-    await page.goto(`/admin/${path}`);
-    await expect(page.getByText(text).first()).toBeVisible();
+
+  async function checkView(loadedText: string | RegExp) {
+    await expect(page.getByText(loadedText).first()).toBeVisible();
     await expectAccessible(page);
     const rightEdges = await page
       .getByRole('main')
       .getByRole('button')
       .evaluateAll((buttons) => buttons.map((button) => button.getBoundingClientRect().right));
-    expect(Math.max(...rightEdges), path).toBeLessThanOrEqual(768);
+    expect(Math.max(...rightEdges), page.url()).toBeLessThanOrEqual(768);
   }
+
+  await checkView('They can’t book a visit');
+  const loadedTexts = {
+    Patients: /^1–\d+ of/,
+    Import: 'What the file needs',
+    Staff: 'Manage',
+    'Audit log': /Nothing recorded yet|^1–\d+ of/,
+    Settings: 'Offer the companion',
+    Assignments: /^Select all/,
+  };
+  for (const [label, loadedText] of Object.entries(loadedTexts)) {
+    await getButton(page, 'Open menu').click();
+    await openAdminPage(page, label);
+    await checkView(loadedText);
+  }
+  await page.getByRole('tab', { name: 'Absence cover' }).click();
+  await checkView(/No absence is planned|Covered by/);
+  await page.getByRole('tab', { name: 'History' }).click();
+  await checkView(/No assignments yet|Assigned by/);
 });

@@ -1,6 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
 import { type Locator, type Page, expect } from '@playwright/test';
 
 export const INVITATION_CODE_PATTERN = /^\w{4}-\w{4}-\w{4}$/;
+
+/** Tests share one clinic, so each finds its own people by such a word. */
+export function createUniqueWord(): string {
+  return `x${randomUUID().slice(0, 8)}`;
+}
 
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
