@@ -56,7 +56,8 @@ test('a new patient', async ({ backend, patientPage: page }) => {
   await page.getByRole('tab', { name: 'Home' }).click();
   await pressButton(page, 'Log mood: Low');
   for (const name of ['Anxious', 'Tired', 'Work'])
-    await page.getByRole('checkbox', { name }).click();
+    await page.getByRole('checkbox', { name }).press('Space');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);
   await captureScreen(page, 'mood-log-offline');
   await pressButton(page, 'Save mood');
   await captureWithText(page, 'Logged today', 'home-mood-saved');
@@ -86,6 +87,8 @@ test('a patient with history', async ({ patientPage: page }) => {
   await captureScreen(page, 'mood-log');
   await pressButton(page, 'Add your own tag');
   await captureScreen(page, 'mood-custom-tag');
+  await page.mouse.click(200, 100);
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.goto('/trends');
   await captureWithText(page, 'Average mood', 'trends-30');

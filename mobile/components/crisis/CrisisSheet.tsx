@@ -46,10 +46,10 @@ export function CrisisSheet({ trigger }: { trigger: CrisisTrigger }): ReactNode 
       {signedInPatient && trigger.source === 'item9' && (
         <ResponseDeliveryStatus responseId={trigger.responseId} />
       )}
-      {isOnboarded && <CrisisSupportRows />}
       <Text variant="caption" weight="semibold" tone="muted">
         {`In immediate danger, call ${emergencyNumber}. Nobody watches Seaglass around the clock. It is not an emergency service and is not responsible for crisis outcomes.`}
       </Text>
+      {isOnboarded && <CrisisSupportRows />}
     </Sheet>
   );
 }

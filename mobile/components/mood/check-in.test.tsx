@@ -78,6 +78,14 @@ describe('mood log', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
   });
 
+  it('opens the crisis sheet for a note with crisis language, and still saves it', async () => {
+    const { phone } = await renderScreen('/mood/log?score=1');
+    await typeText('Note', 'I want to end my life');
+    await pressControl('Save mood');
+    expect(screen.getByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
+    expect(listMoods(phone)).toHaveLength(1);
+  });
+
   it('saves a custom tag', async () => {
     const { phone } = await renderScreen('/mood/log?score=2');
     await pressControl('Add your own tag');

@@ -7,6 +7,7 @@ import { useGoBack } from '@/components/layout/use-go-back';
 import { playSuccessHaptic } from '@/components/ui/haptics';
 import { useToast } from '@/components/ui/Toast';
 import { useFormSubmit, type FormSubmission } from '@/components/ui/use-form-submit';
+import { useCrisisCheck } from '@/hooks/use-crisis-check';
 import { useDraft } from '@/hooks/use-draft';
 import { useSignedInPatient } from '@/hooks/use-patient';
 import { usePatientApp } from '@/hooks/use-patient-app';
@@ -34,6 +35,7 @@ export function useMoodForm({ entry, localDate, initialScore }: MoodFormTarget):
   const { stores, patient } = useSignedInPatient();
   const { dependencies } = usePatientApp();
   const showToast = useToast();
+  const checkCrisisLanguage = useCrisisCheck();
   const goBack = useGoBack();
   const [id] = useState(() => entry?.id ?? dependencies.device.createId());
   const { storedDraft, saveDraft, discardDraft } = useDraft<MoodInput>(
@@ -64,6 +66,7 @@ export function useMoodForm({ entry, localDate, initialScore }: MoodFormTarget):
   );
 
   const submission = useFormSubmit(form, async (input) => {
+    checkCrisisLanguage(input.note);
     const now = dependencies.clock.getCurrentTime();
     const newEntry = {
       id,

@@ -1,5 +1,6 @@
 import { QUESTIONNAIRE_CREDIT, type QuestionnaireResponse } from '@seaglass/domain/questionnaire';
 import { formatDate } from '@seaglass/domain/time';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PatientScreen } from '@/components/layout/PatientScreen';
@@ -52,6 +53,8 @@ export function QuestionnaireResult({
           icon="calendar-outline"
           tone="info"
           title={`Next due on ${formatDate(nextDueDate, 'long')}`}
+          subtitle="See all your check-ins"
+          onPress={() => router.navigate('/questionnaires')}
         />
       </ListGroup>
       <Text variant="caption" weight="normal" tone="muted" className="text-center">

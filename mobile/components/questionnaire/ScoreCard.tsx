@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { joinClassNames } from '@/components/ui/class-names';
 import { Text } from '@/components/ui/Text';
+import { CHROME_MAX_FONT_SCALE } from '@/constants/theme';
 import { getBandMessage } from './questionnaire-copy';
 
 export function ScoreCard({ response }: { response: QuestionnaireResponse }): ReactNode {
@@ -38,7 +39,7 @@ export function ScoreCard({ response }: { response: QuestionnaireResponse }): Re
             <Text
               variant="caption"
               tone={index === bandIndex ? 'text' : 'muted'}
-              maxFontSizeMultiplier={1.3}>
+              maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}>
               {`${band.minTotal}–${band.maxTotal}`}
             </Text>
           </View>

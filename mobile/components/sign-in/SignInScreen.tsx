@@ -7,6 +7,7 @@ import { PatientScreen } from '@/components/layout/PatientScreen';
 import { HeroBackground } from '@/components/ui/HeroBackground';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
+import { CHROME_MAX_FONT_SCALE } from '@/constants/theme';
 import { useApp } from '@/hooks/use-app';
 import type { SignOutReason } from '@/stores/core/session';
 import { SignInForm } from './SignInForm';
@@ -40,7 +41,7 @@ export function SignInScreen(): ReactNode {
           variant="display"
           tone="onHero"
           headingLevel={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
           className="pt-1">
           Seaglass
         </Text>

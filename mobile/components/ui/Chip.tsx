@@ -30,7 +30,7 @@ export function Chip({
   const isAction = isSelected === undefined;
   const restingTone = isAction ? 'primary' : 'text';
   const tone = isSelected ? 'onPrimary' : restingTone;
-  const iconName = isSelected ? 'checkmark' : icon;
+  const iconName = isSelected ? 'checkmark-sharp' : icon;
   return (
     <Touchable
       role={isAction ? 'button' : role}
@@ -44,10 +44,12 @@ export function Chip({
       className="max-w-full justify-center rounded-full py-[3px]">
       <View
         className={joinClassNames(
-          'flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-2',
+          'flex-row items-center justify-center rounded-full border py-2',
+          // The check mark takes the place of padding, so that chips do not reflow under the finger.
+          isSelected ? 'gap-px pl-2 pr-2.5' : 'gap-1.5 px-4',
           isSelected ? 'border-primary bg-primary' : 'border-border bg-surface'
         )}>
-        {iconName && <Icon name={iconName} size={16} tone={tone} />}
+        {iconName && <Icon name={iconName} size={isSelected ? 13 : 16} tone={tone} />}
         <Text weight="semibold" tone={tone} className="shrink">
           {label}
         </Text>
