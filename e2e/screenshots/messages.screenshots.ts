@@ -175,6 +175,8 @@ test('expert inbox and alerts', async ({ backend, portalPage: page }) => {
   await captureScreen(page, 'inbox');
   await page.setViewportSize({ width: 390, height: 844 });
   await captureScreen(page, 'inbox-narrow');
+  await page.getByRole('button', { name: 'Back to inbox' }).click();
+  await expect(page.getByRole('link', { name: /^Priya Nair/ })).toBeVisible();
   await page.setViewportSize({ width: 1360, height: 860 });
 
   await raiseFlag(backend, patient);

@@ -66,7 +66,7 @@ export function ChatComposer({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
-          className="min-h-12 min-w-0 flex-1 px-4 py-3 font-normal text-body text-text web:outline-none web:[field-sizing:content] web:placeholder:text-muted"
+          className="min-h-12 min-w-0 flex-1 px-4 py-3 font-normal text-body text-text web:outline-none web:[field-sizing:content] web:placeholder-shown:text-muted"
           style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
           {...getComposerInputProps(() => canSend && onSend())}
         />

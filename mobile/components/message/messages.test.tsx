@@ -2,6 +2,7 @@ import { AppError, MINUTE_MS, getPatientCollectionPath } from '@seaglass/domain/
 import { markMessagesReadContract } from '@seaglass/domain/message';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressControl } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';
 import { createTestPhone } from '@/test-support/test-phone';
 
@@ -29,13 +30,9 @@ async function layOutThread() {
   await act(async () => fireEvent(wrapper, 'layout', { nativeEvent: { layout: { height: 500 } } }));
 }
 
-async function pressButton(name) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
 async function sendMessage(text) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await pressButton('Send');
+  await pressControl('Send');
   await layOutThread();
 }
 
@@ -70,7 +67,7 @@ it('keeps a refused message, and sends it on Retry', async () => {
     .mockRejectedValueOnce(new AppError('permission_denied', 'Denied'));
   await sendMessage('Hello');
   expect(await screen.findByText("Couldn't be sent")).toBeOnTheScreen();
-  await pressButton('Retry');
+  await pressControl('Retry');
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
 });
 
@@ -99,7 +96,7 @@ it('opens the crisis sheet for crisis language while offline, and still queues t
   const { setOnline, getStores } = await renderScreen('/messages');
   await setOnline(false);
   fireEvent.changeText(screen.getByLabelText('Message'), 'I want to kill myself');
-  await pressButton('Send');
+  await pressControl('Send');
   expect(await screen.findByRole('button', { name: /Call 988/ })).toBeOnTheScreen();
   expect(getStores().outbox.store.getState().items).toHaveLength(1);
 });
@@ -117,7 +114,7 @@ it('counts unread messages on Care, and marks them read only when the thread ope
   const { receivedAt } = storeMessage(phone, phone.expert, 'How are you?');
   await renderScreen('/care', phone);
   expect(markRead).not.toHaveBeenCalled();
-  await pressButton('Messages, 1 unread');
+  await pressControl('Messages, 1 unread');
   expect(markRead).toHaveBeenCalledWith({ patientId: phone.patientId, lastReceivedAt: receivedAt });
 });
 
@@ -131,7 +128,7 @@ it('loads earlier messages a page at a time', async () => {
   const { store } = getStores().message.thread;
   await layOutThread();
   expect(store.getState().data.items).toHaveLength(30);
-  await pressButton('Show earlier messages');
+  await pressControl('Show earlier messages');
   expect(store.getState().data.items).toHaveLength(31);
 });
 

@@ -5,8 +5,9 @@ import {
   removeDeviceTokenContract,
   saveNotificationPreferenceContract,
 } from '@seaglass/domain/notification';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { pressControl } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';
 import { createTestPhone } from '@/test-support/test-phone';
 
@@ -19,11 +20,6 @@ function storeNotification(phone) {
   const path = `${getNotificationsPath(phone.patientId)}/${notification.id}`;
   phone.server.setData(path, notification);
   return { ...notification, path };
-}
-
-async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }
 
 describe('the list', () => {
