@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import express from 'express';
@@ -16,6 +17,7 @@ export async function servePreviewExport({ host }: Stack): Promise<void> {
       'export',
       '--platform=web',
       '--no-minify',
+      `--max-workers=${availableParallelism()}`,
       `--output-dir=${outputDirectory}`,
     ])
   );

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { checkExportSources, type ExportPlatform } from './check-export-sources';
@@ -14,6 +15,8 @@ function listExportSources(platform: ExportPlatform): string[] {
 }
 
 const args = [require.resolve('expo/bin/cli'), 'export', '--platform=all', '--source-maps'];
+// Metro's default leaves one core idle, which doubles the time on two cores.
+args.push(`--max-workers=${availableParallelism()}`);
 // React Native ships no Hermes compiler for Linux on Arm.
 if (process.platform === 'linux' && process.arch === 'arm64') args.push('--no-bytecode');
 

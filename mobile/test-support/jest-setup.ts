@@ -1,5 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
+
+// The default of one second is too short for a whole route tree on a busy machine.
+configure({ asyncUtilTimeout: 5000 });
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 jest.mock('react-native-keyboard-controller', () =>
