@@ -104,6 +104,16 @@ test('the list warns while it is offline and catches up afterwards', async ({
   await expect(page.getByText('Live updates have stopped')).toBeHidden();
 });
 
+test('a search says when it hides a flagged patient', async ({ backend, portalPage: page }) => {
+  await backend.addPatient({ expert, user: { displayName: 'Zoë Martin' } });
+  await signIn(page, expert.email);
+
+  await page.getByRole('textbox', { name: 'Search patients' }).fill('zoe');
+
+  await expect(page.getByText('This view hides 1 patient with an open flag.')).toBeVisible();
+  await expect(page.getByRole('table').getByRole('link')).toHaveText([/Zoë Martin/]);
+});
+
 test('the portal warns after 14 idle minutes and signs out after 15', async ({
   portalPage: page,
 }) => {
@@ -184,8 +194,11 @@ test('axe finds no violation on the sign-in page or the expert pages', async ({
   await expectAccessible(page);
   await page.keyboard.press('Escape');
 
-  await page.getByRole('link', { name: 'Settings' }).click();
-  await expectLoadedAndAccessible(page);
+  for (const title of ['Appointments', 'Availability', 'Messages', 'Notifications', 'Settings']) {
+    await page.getByRole('navigation').getByRole('link', { name: title }).click();
+    await expect(page).toHaveTitle(`${title} · Seaglass`);
+    await expectLoadedAndAccessible(page);
+  }
 
   await page.setViewportSize({ width: 768, height: 900 });
   await page.getByRole('button', { name: 'Open menu' }).click();

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
-import { QUESTIONNAIRES } from '@seaglass/domain/questionnaire';
 
 import { expect, signIn, test } from './support';
+import { answerItems, tickConsentBoxes } from './support/patient-steps';
 
 const INVITATION_CODE_PATTERN = /^[A-Z\d]{4,}(-[A-Z\d]+)+$/;
 
@@ -61,21 +61,10 @@ async function createAssignedPatient(page: Page, patient: Person, expert: Person
 }
 
 async function completeOnboarding(page: Page): Promise<void> {
-  await expect(page.getByRole('checkbox')).toHaveCount(3);
-  for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
+  await tickConsentBoxes(page);
   await clickButton(page, 'Agree');
   await expect(page.getByRole('heading', { name: 'About you' })).toBeVisible();
   await clickButton(page, 'Continue');
-}
-
-async function answerPhq9(page: Page, item9Answer: string): Promise<void> {
-  const { items } = QUESTIONNAIRES.PHQ9;
-  await page.getByRole('button', { name: /PHQ-9/ }).click();
-  for (const item of items) {
-    const name = item === items.at(-1) ? item9Answer : 'Not at all';
-    await page.getByRole('radiogroup', { name: item }).getByRole('radio', { name }).click();
-  }
-  await clickButton(page, 'Finish');
 }
 
 test('acceptance 5: an invited patient answers item 9, and the expert sees and acknowledges the flag', async ({
@@ -113,7 +102,9 @@ test('acceptance 5: an invited patient answers item 9, and the expert sees and a
   });
 
   await test.step('PHQ-9 with item 9 = 1 opens the crisis sheet', async () => {
-    await answerPhq9(patientPage, 'Several days');
+    await patientPage.getByRole('button', { name: /PHQ-9/ }).click();
+    await answerItems(patientPage, [0, 0, 0, 0, 0, 0, 0, 0, 1]);
+    await clickButton(patientPage, 'Finish');
     const crisisSheet = patientPage.getByRole('dialog', { name: 'Crisis help' });
     await expect(crisisSheet.getByRole('button', { name: 'Call 988' })).toBeVisible();
   });

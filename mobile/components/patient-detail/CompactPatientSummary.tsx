@@ -5,6 +5,7 @@ import { DataView } from '@/components/data/DataView';
 import { renderAttentionBadges } from '@/components/patient-list/attention-badges';
 import { MoodBars } from '@/components/patient-list/MoodBars';
 import { PersonCell } from '@/components/portal/PersonCell';
+import { SharedSafetyPlanButton } from '@/components/safety-plan/SharedSafetyPlanButton';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useCurrentTime } from '@/hooks/use-current-time';
@@ -32,6 +33,7 @@ function SummaryCards(props: RecordProps): ReactNode {
           <MoodBars means={row.recentMoodMeans} />
         </View>
         <ContactLine patient={patient} />
+        <SharedSafetyPlanButton patient={patient} />
       </Card>
       <ReviewCard {...props} recentDays={useRecentDays(props)} />
     </View>

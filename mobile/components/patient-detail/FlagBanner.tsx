@@ -3,6 +3,7 @@ import type { QuestionnaireResponse } from '@seaglass/domain/questionnaire';
 import type { RiskFlag } from '@seaglass/domain/risk-flag';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { SharedSafetyPlanButton } from '@/components/safety-plan/SharedSafetyPlanButton';
 import { Button } from '@/components/ui/Button';
 import { joinClassNames } from '@/components/ui/class-names';
 import { Icon } from '@/components/ui/Icon';
@@ -40,6 +41,7 @@ export function FlagBanner({ flag, patient, response, onAcknowledge }: FlagBanne
           <ContactLine patient={patient} tone={tone} />
         </View>
       </View>
+      <SharedSafetyPlanButton patient={patient} variant="dangerSurface" />
       <Button
         label="Acknowledge"
         accessibilityLabel={`Acknowledge: ${flag.detail}`}

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DoseCalendarCard } from '@/components/medication/portal/DoseCalendarCard';
 import { usePortalLayout } from '@/components/portal/use-portal-layout';
+import { SharedSafetyPlanButton } from '@/components/safety-plan/SharedSafetyPlanButton';
 import { Card } from '@/components/ui/Card';
 import { ContactLine } from './ContactLine';
 import { DailyMoodCard } from './DailyMoodCard';
@@ -30,8 +31,9 @@ export function OverviewTab(props: RecordProps): ReactNode {
           patient={patient}
           onOpenMedications={() => router.setParams({ tab: 'medications' })}
         />
-        <Card title="Contact">
+        <Card title="Contact and safety">
           <ContactLine patient={patient} />
+          <SharedSafetyPlanButton patient={patient} />
         </Card>
       </View>
     </View>
