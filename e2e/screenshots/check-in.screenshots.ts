@@ -26,7 +26,7 @@ test('a new patient', async ({ backend, patientPage: page }) => {
     patient: { consentVersion: null, isProfileComplete: false },
   });
   await page.goto('/sign-in');
-  await captureWithText(page, 'There is no password', 'sign-in');
+  await captureWithText(page, 'a code to sign in with', 'sign-in');
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   const code = await receiveSignInCode(email, () => pressButton(page, 'Send code'));
   const codeField = page.getByRole('textbox', { name: '6-digit code' });

@@ -30,7 +30,7 @@ export function EmailStep({ initialRequest, notice, onSubmit }: EmailStepProps):
         <Text variant="title" headingLevel={2}>
           Sign in
         </Text>
-        <Text tone="muted">We’ll email you a code. There is no password.</Text>
+        <Text tone="muted">We’ll email you a code to sign in with.</Text>
       </View>
       {notice ? <Banner message={notice} /> : null}
       <FormTextField
@@ -50,7 +50,7 @@ export function EmailStep({ initialRequest, notice, onSubmit }: EmailStepProps):
         name="inviteCode"
         isNullable
         label="Invitation code"
-        hint="Only for your first sign-in. Your clinic gives it to you."
+        hint="From your clinic, for your first sign-in only."
         autoComplete="off"
         autoCapitalize="characters"
         autoCorrect={false}
