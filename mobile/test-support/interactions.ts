@@ -10,3 +10,9 @@ export async function typeText(label, text) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
 }
+
+/** A double tap: the second press comes before anything that the first one started has settled. */
+export async function pressTwice(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => [control, control].forEach((element) => fireEvent.press(element)));
+}

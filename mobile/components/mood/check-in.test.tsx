@@ -7,7 +7,7 @@ import {
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { CrisisSheet } from '@/components/crisis/CrisisSheet';
-import { pressControl, typeText } from '@/test-support/interactions';
+import { pressControl, pressTwice, typeText } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';
 import { createTestPhone } from '@/test-support/test-phone';
 
@@ -40,8 +40,7 @@ describe('mood log', () => {
 
   it('stores one entry when Save is tapped twice', async () => {
     const { phone } = await renderScreen('/mood/log?score=3');
-    const button = screen.getByRole('button', { name: 'Save mood' });
-    await act(async () => [button, button].forEach((element) => fireEvent.press(element)));
+    await pressTwice('Save mood');
     expect(listMoods(phone)).toHaveLength(1);
   });
 
@@ -223,8 +222,7 @@ describe('questionnaires', () => {
 
   it('advances one item when an answer is tapped twice', async () => {
     await renderQuestionnaire('PHQ9');
-    const answer = screen.getByRole('radio', { name: 'Several days' });
-    [answer, answer].forEach((element) => fireEvent.press(element));
+    await pressTwice('Several days', 'radio');
     await screen.findByText('PHQ-9 · Question 2 of 9');
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();
   });
@@ -269,8 +267,7 @@ describe('questionnaires', () => {
     const { handler, restartApp } = await renderQuestionnaire('PHQ9', ZERO_ANSWERS);
     handler.mockRejectedValueOnce(new AppError('unavailable', 'The reply was lost'));
     await answerItems([0], 9);
-    const button = screen.getByRole('button', { name: 'Finish' });
-    await act(async () => [button, button].forEach((element) => fireEvent.press(element)));
+    await pressTwice('Finish');
     await restartApp('/');
     await waitFor(() => expect(handler).toHaveBeenCalledTimes(2));
     expect(handler.mock.calls[1]).toEqual(handler.mock.calls[0]);
