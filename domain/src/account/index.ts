@@ -1,0 +1,2 @@
+export * from './app-lock';
+export * from './contracts';

@@ -1,0 +1,4 @@
+export * from './contracts';
+export * from './decrypt-records';
+export * from './period';
+export * from './records';
