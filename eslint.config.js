@@ -2,7 +2,11 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const testFiles = ['**/*.test.{ts,tsx}', '**/test-support/**', 'e2e/**/*.{spec,screenshots}.ts'];
+const testFiles = [
+  '**/*.test.{ts,tsx}',
+  '**/test-support/**',
+  'e2e/**/*.{spec,screenshots,turn}.ts',
+];
 
 const bareZod = { regex: '^zod(/v4.*)?$', message: "Import { z } from 'zod/v3'." };
 const directMoment = { regex: '^moment', message: "Use '@seaglass/domain/time'." };

@@ -31,6 +31,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'turn', testMatch: 'turn/*.turn.ts' },
     { name: 'screenshots', testMatch: 'screenshots/*.screenshots.ts', timeout: 300_000 },
   ],
 });

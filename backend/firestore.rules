@@ -125,8 +125,9 @@ service cloud.firestore {
     // characters of base64.
     function isJournalEntry(data) {
       return hasExactKeys(data, [
-          'id', 'patientId', 'body', 'revision', 'localDate', 'createdAt', 'updatedAt'
+          'id', 'patientId', 'body', 'revision', 'writeIds', 'localDate', 'createdAt', 'updatedAt'
         ])
+        && isLineList(data.writeIds, 20, 40)
         && isText(data.body, 20040)
         && data.body.matches('[A-Za-z0-9+/]+={0,2}')
         && data.revision is int && data.revision >= 1

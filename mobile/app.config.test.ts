@@ -12,6 +12,29 @@ describe('native configuration', () => {
     expect(config.application.$['android:allowBackup']).toBe('false');
   });
 
+  it('acceptance 8: declares the audio background mode on iOS', () => {
+    expect(config.infoPlist.UIBackgroundModes).toContain('audio');
+  });
+
+  it('acceptance 8: declares a microphone foreground service on Android', () => {
+    expect(config.application.service.map(({ $ }) => $)).toContainEqual(
+      expect.objectContaining({
+        'android:name': 'com.asterinet.react.bgactions.RNBackgroundActionsTask',
+        'android:foregroundServiceType': 'microphone',
+      })
+    );
+  });
+
+  it.each(['CAMERA', 'RECORD_AUDIO', 'FOREGROUND_SERVICE_MICROPHONE', 'WAKE_LOCK'])(
+    'acceptance 8: requests %s for calls',
+    (name) => expect(config.permissions).toContain(`android.permission.${name}`)
+  );
+
+  it('explains on iOS why a visit needs the camera and the microphone', () => {
+    expect(config.infoPlist.NSCameraUsageDescription).toContain('see you');
+    expect(config.infoPlist.NSMicrophoneUsageDescription).toContain('hear you');
+  });
+
   it('requires Android API level 26', () => {
     expect(config.gradleProperties['android.minSdkVersion']).toBe('26');
   });

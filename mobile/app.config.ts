@@ -56,9 +56,21 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/adaptive-icon.png', color: light.primary }],
     ['expo-local-authentication', { faceIDPermission: 'Seaglass uses Face ID to unlock the app.' }],
+    './plugins/with-hidden-recents.ts',
     'expo-secure-store',
+    [
+      '@config-plugins/react-native-webrtc',
+      {
+        cameraPermission:
+          'Seaglass uses the camera so that your expert can see you during a visit.',
+        microphonePermission:
+          'Seaglass uses the microphone so that your expert can hear you during a visit.',
+      },
+    ],
+    './plugins/with-call-audio.ts',
     'expo-localization',
     '@react-native-community/datetimepicker',
+    './plugins/with-health.ts',
   ],
 };
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { browserPushGateway } from '@/adapters/browser-push-gateway';
+import { createLazyCrashReporter } from '@/adapters/lazy-crash-reporter';
 import { createAppDependencies } from '@/bootstrap/create-app-dependencies';
 import { registerPortal } from '@/bootstrap/register-portal';
 import { buildSettings } from '@/constants/settings';
@@ -11,6 +12,7 @@ const { firebaseApp, dependencies } = createAppDependencies({
   storage: AsyncStorage,
   authPersistence: browserLocalPersistence,
   pushGateway: browserPushGateway,
+  crashReporter: createLazyCrashReporter(buildSettings.sentryDsn),
 });
 
 registerPortal(dependencies, async () => {

@@ -1,4 +1,6 @@
+import { accountFunctions } from './account';
 import { auditFunctions } from './audit';
+import { exportFunctions } from './export';
 import { companionFunctions } from './companion';
 import { consentFunctions } from './consent';
 import { absenceFunctions } from './absence';
@@ -9,6 +11,8 @@ import { availabilityFunctions } from './availability';
 import type { FeatureFunctions } from './core';
 import { medicationFunctions } from './medication';
 import { encryptionFunctions } from './encryption';
+import { healthFunctions } from './health';
+import { journalFunctions } from './journal';
 import { moodFunctions } from './mood';
 import { questionnaireFunctions } from './questionnaire';
 import { riskFlagFunctions } from './risk-flag';
@@ -29,9 +33,13 @@ const features: FeatureFunctions[] = [
   signInFunctions,
   encryptionFunctions,
   consentFunctions,
+  healthFunctions,
   userFunctions,
   auditFunctions,
+  accountFunctions,
+  exportFunctions,
   moodFunctions,
+  journalFunctions,
   questionnaireFunctions,
   riskFlagFunctions,
   messageFunctions,

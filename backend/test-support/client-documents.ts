@@ -30,6 +30,7 @@ export const clientDocuments = {
     id: 'entry',
     patientId,
     body: 'Y2lwaGVydGV4dA==',
+    writeIds: ['write'],
     revision: 1,
     localDate,
     createdAt: time,

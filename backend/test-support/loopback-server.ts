@@ -8,7 +8,8 @@ export function createLoopbackServer() {
     const { url, headers } = request;
     loopback.requests.push({ url, headers, body: await buffer(request) });
     if (!loopback.response) return;
-    response.writeHead(loopback.response.status).end(JSON.stringify(loopback.response.body));
+    response.writeHead(loopback.response.status, { 'content-type': 'application/json' });
+    response.end(JSON.stringify(loopback.response.body));
   });
 
   beforeAll(async () => {

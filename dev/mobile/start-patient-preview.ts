@@ -10,9 +10,15 @@ import { registerPatientApp } from '@/bootstrap/register-patient-app';
 
 import { createFakeClientPushGateway } from '../fakes/fake-client-push-gateway';
 import { browserDateTimePicker } from './browser-date-time-picker';
+import { chooseCallProvider } from './choose-call-provider';
 import { connectDevStack } from './connect-dev-stack';
+import { createFakeBackgroundTask } from './fakes/fake-background-task';
+import { createFakeCrashReporter } from './fakes/fake-crash-reporter';
 import { createFakeLocalNotifications } from './fakes/fake-local-notifications';
+import { previewBiometrics } from './preview-biometrics';
 import { previewDialer } from './preview-dialer';
+import { previewExportFiles } from './preview-export-files';
+import { createPreviewHealthSource } from './preview-health-source';
 import { devAppSettings } from './settings';
 
 /** The phone app in a browser, with stand-ins for what only a phone has. */
@@ -23,6 +29,7 @@ export function startPatientPreview(): void {
     storage: createEncryptedStorage(AsyncStorage, AsyncStorage, cipher),
     authPersistence: browserLocalPersistence,
     pushGateway: createFakeClientPushGateway(),
+    crashReporter: createFakeCrashReporter(),
   });
   const { clock } = connectDevStack(firebaseApp, '127.0.0.1');
   const server = createServerClient(getFirestore(firebaseApp), dependencies.call);
@@ -32,6 +39,11 @@ export function startPatientPreview(): void {
     server,
     cipher,
     dialer: previewDialer,
+    biometrics: previewBiometrics,
+    exportFiles: previewExportFiles,
+    healthSource: createPreviewHealthSource(),
+    backgroundTask: createFakeBackgroundTask(),
+    createCallProvider: chooseCallProvider('phone'),
     dateTimePicker: browserDateTimePicker,
     localNotifications: createFakeLocalNotifications(),
   });

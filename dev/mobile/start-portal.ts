@@ -6,7 +6,9 @@ import { registerPortal } from '@/bootstrap/register-portal';
 import { createPortalDependencies, openPortal } from '@/bootstrap/signed-in-portal';
 
 import { createFakeClientPushGateway } from '../fakes/fake-client-push-gateway';
+import { chooseCallProvider } from './choose-call-provider';
 import { connectDevStack } from './connect-dev-stack';
+import { createFakeCrashReporter } from './fakes/fake-crash-reporter';
 import { devAppSettings } from './settings';
 
 export function startPortal(): void {
@@ -15,10 +17,12 @@ export function startPortal(): void {
     storage: AsyncStorage,
     authPersistence: browserLocalPersistence,
     pushGateway: createFakeClientPushGateway(),
+    crashReporter: createFakeCrashReporter(),
   });
   const appDependencies = { ...app.dependencies, ...connectDevStack(app.firebaseApp, '127.0.0.1') };
   const dependencies = {
     ...createPortalDependencies(appDependencies, app.firebaseApp),
+    createCallProvider: chooseCallProvider('portal'),
   };
   registerPortal(appDependencies, async () => (session) => openPortal(dependencies, session));
 }

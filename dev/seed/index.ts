@@ -4,6 +4,8 @@ import { seedAdministration } from './admin-seed';
 import { seedAppointments } from './appointment-seed';
 import { seedCompanion } from './companion-seed';
 import { seedHistory } from './history-seed';
+import { seedJournal } from './journal-seed';
+import { seedHealth } from './health-seed';
 import { seedMessages } from './message-seed';
 import { seedAlerts } from './notification-seed';
 import { seedMedications } from './medication-seed';
@@ -19,5 +21,7 @@ export async function seedClinic(context: BackendContext): Promise<void> {
   await seedMedications(context, clinic);
   await seedAdministration(context, clinic);
   await seedCompanion(context, clinic);
+  await seedHealth(context, clinic);
+  await seedJournal(context, clinic);
   await seedPointsBalances(context, clinic);
 }

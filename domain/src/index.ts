@@ -16,6 +16,7 @@ export * from './mood';
 export * from './notification';
 export * from './patient';
 export * from './patient-import';
+export * from './pattern';
 export * from './points';
 export * from './questionnaire';
 export * from './reminder';

@@ -3,10 +3,16 @@ import type { Clock } from '@seaglass/domain/core';
 import type { AppSettings } from '@/constants/settings-schema';
 
 import type { AuthClient } from './auth-client';
+import type { BackgroundTask } from './background-task';
+import type { CreateCallProvider } from './call/call-provider';
+import type { Biometrics } from './biometrics';
 import type { Cipher } from './cipher';
+import type { CrashReporter } from './crash-reporter';
 import type { DateTimePicker } from './date-time-picker';
 import type { Device } from './device';
 import type { Dialer } from './dialer';
+import type { ExportFiles } from './export-files';
+import type { HealthSource } from './health-source';
 import type { KeyValueStorage } from './key-value-storage';
 import type { LocalNotifications } from './local-notifications';
 import type { Network } from './network';
@@ -21,6 +27,7 @@ export interface AppDependencies {
   network: Network;
   device: Device;
   auth: AuthClient;
+  crashReporter: CrashReporter;
   pushGateway: PushGateway;
   call: CallFunction;
   /** Encrypted on the phone. In the portal it is `localStorage` and holds no patient data. */
@@ -30,6 +37,11 @@ export interface AppDependencies {
 /** The adapters whose implementation needs a phone. */
 export interface PhoneAdapters {
   dialer: Dialer;
+  biometrics: Biometrics;
+  exportFiles: ExportFiles;
+  healthSource: HealthSource;
+  backgroundTask: BackgroundTask;
+  createCallProvider: CreateCallProvider;
   dateTimePicker: DateTimePicker;
   localNotifications: LocalNotifications;
 }
@@ -41,5 +53,6 @@ export interface PatientDependencies extends AppDependencies, PhoneAdapters {
 
 export interface PortalDependencies extends AppDependencies {
   files: PortalFiles;
+  createCallProvider: CreateCallProvider;
   server: ServerClient;
 }

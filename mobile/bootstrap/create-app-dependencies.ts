@@ -5,6 +5,7 @@ import { getFunctions } from 'firebase/functions';
 
 import { createAuthClient } from '@/adapters/auth-client';
 import { createCallFunction } from '@/adapters/callable-client';
+import type { CrashReporter } from '@/adapters/crash-reporter';
 import type { AppDependencies } from '@/adapters/dependencies';
 import { device } from '@/adapters/device';
 import type { KeyValueStorage } from '@/adapters/key-value-storage';
@@ -17,6 +18,7 @@ export interface AppOptions {
   storage: KeyValueStorage;
   authPersistence: Persistence;
   pushGateway: PushGateway;
+  crashReporter: CrashReporter;
 }
 
 /** Imports neither Firestore nor the router, which the portal loads after its sign-in page. */

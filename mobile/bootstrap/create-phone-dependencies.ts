@@ -3,15 +3,21 @@ import type { FirebaseApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 
+import { createPhoneCallProvider } from '@/adapters/call/phone-call-provider';
 import { cipher } from '@/adapters/cipher';
 import type { PatientDependencies } from '@/adapters/dependencies';
 import { dialer } from '@/adapters/dialer';
 import { createEncryptedStorage } from '@/adapters/encrypted-storage';
+import { expoBackgroundTask } from '@/adapters/expo-background-task';
+import { expoBiometrics } from '@/adapters/expo-biometrics';
+import { expoExportFiles } from '@/adapters/expo-export-files';
 import { createExpoLocalNotifications } from '@/adapters/expo-local-notifications';
 import { createServerClient } from '@/adapters/firestore-server-client';
 import { nativeDateTimePicker } from '@/adapters/native-date-time-picker';
+import { phoneHealthSource } from '@/adapters/phone-health-source';
 import { phonePushGateway } from '@/adapters/phone-push-gateway';
 import { secureStorage } from '@/adapters/secure-storage';
+import { createSentryCrashReporter } from '@/adapters/sentry-crash-reporter';
 import type { AppSettings } from '@/constants/settings-schema';
 
 import { createAppDependencies } from './create-app-dependencies';
@@ -28,6 +34,7 @@ export function createPhoneDependencies(settings: AppSettings): {
     storage,
     authPersistence,
     pushGateway: phonePushGateway,
+    crashReporter: createSentryCrashReporter(settings.sentryDsn),
   });
   const dependencies: PatientDependencies = {
     ...app.dependencies,
@@ -35,6 +42,11 @@ export function createPhoneDependencies(settings: AppSettings): {
     cipher,
     dialer,
     dateTimePicker: nativeDateTimePicker,
+    biometrics: expoBiometrics,
+    exportFiles: expoExportFiles,
+    healthSource: phoneHealthSource,
+    backgroundTask: expoBackgroundTask,
+    createCallProvider: createPhoneCallProvider,
     localNotifications: createExpoLocalNotifications(),
   };
   return { firebaseApp: app.firebaseApp, dependencies };

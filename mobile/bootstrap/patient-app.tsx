@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import type { PatientDependencies } from '@/adapters/dependencies';
 import { type PatientApp, PatientAppContext } from '@/hooks/use-patient-app';
+import { defineBackgroundHealthSync } from '@/stores/background-health-sync';
 import { createCrisisStore } from '@/stores/crisis-store';
 import { openPatientStores } from '@/stores/patient-stores';
 import { createSessionStore } from '@/stores/session-store';
@@ -16,6 +17,7 @@ export function startPatientApp(dependencies: PatientDependencies): PatientApp {
     openPatientStores(dependencies, session)
   );
   void sessionStore.restore();
+  defineBackgroundHealthSync(dependencies.backgroundTask, sessionStore);
   return { dependencies, sessionStore, crisis: createCrisisStore() };
 }
 

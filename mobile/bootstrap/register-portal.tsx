@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { AppDependencies } from '@/adapters/dependencies';
+import { PortalErrorBoundary } from '@/components/crash/PortalErrorBoundary';
 import { PortalSignInPage } from '@/components/portal/PortalSignInPage';
 import { ErrorState } from '@/components/ui/ErrorState';
 import type { Session } from '@/stores/core/session';
@@ -45,6 +46,7 @@ export function registerPortal(
 ): void {
   const sessionStore = createSessionStore(dependencies, 'portal', async (session) => {
     const openPortal = await loadPortal();
+    dependencies.crashReporter.start();
     return openPortal(session);
   });
   void sessionStore.restore();
@@ -56,7 +58,9 @@ export function registerPortal(
 
   registerRootComponent(() => (
     <AppProviders app={{ dependencies, sessionStore }}>
-      <PortalRoot sessionStore={sessionStore} preloadPortal={preloadPortal} />
+      <PortalErrorBoundary onError={dependencies.crashReporter.reportError}>
+        <PortalRoot sessionStore={sessionStore} preloadPortal={preloadPortal} />
+      </PortalErrorBoundary>
     </AppProviders>
   ));
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import type { AppDependencies, PortalDependencies } from '@/adapters/dependencies';
 import { browserFiles } from '@/adapters/browser-files';
+import { createBrowserCallProvider } from '@/adapters/call/browser-call-provider';
 import { createServerClient } from '@/adapters/firestore-server-client';
 import { PortalStoresContext } from '@/hooks/use-portal';
 import type { Session } from '@/stores/core/session';
@@ -21,6 +22,7 @@ export function createPortalDependencies(
   return {
     ...appDependencies,
     files: browserFiles,
+    createCallProvider: createBrowserCallProvider,
     server,
   };
 }

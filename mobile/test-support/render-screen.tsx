@@ -3,6 +3,7 @@ import path from 'node:path';
 import { act, render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 
+import { nativeDateTimePicker } from '@/adapters/native-date-time-picker';
 import { PatientRoot, startPatientApp } from '@/bootstrap/patient-app';
 import { createSignInService } from '@/services/sign-in-service';
 
@@ -20,7 +21,7 @@ afterEach(async () => {
 async function launchApp(url, phone) {
   let app;
   await act(async () => {
-    app = startPatientApp(phone);
+    app = startPatientApp({ ...phone, dateTimePicker: nativeDateTimePicker });
   });
   startedApps.push(app);
   // On Android, Expo Router ignores `location` and restores its last state for a reused context.

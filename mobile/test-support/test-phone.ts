@@ -9,7 +9,6 @@ import {
 import { createStore } from 'zustand';
 
 import { createEncryptedStorage } from '@/adapters/encrypted-storage';
-import { nativeDateTimePicker } from '@/adapters/native-date-time-picker';
 
 import {
   buildPatient,
@@ -19,6 +18,11 @@ import {
 } from '../../dev/builders/accounts';
 import { createFakeClientPushGateway } from '../../dev/fakes/fake-client-push-gateway';
 import { createFakeClock } from '../../dev/fakes/fake-clock';
+import { createFakeBackgroundTask } from '../../dev/mobile/fakes/fake-background-task';
+import { createFakeHealthSource } from '../../dev/mobile/fakes/fake-health-source';
+import { createFakeCalls } from '../../dev/mobile/fakes/fake-call-provider';
+import { createFakeCrashReporter } from '../../dev/mobile/fakes/fake-crash-reporter';
+import { createFakeExportFiles } from '../../dev/mobile/fakes/fake-export-files';
 import { createFakeLocalNotifications } from '../../dev/mobile/fakes/fake-local-notifications';
 import { createMemoryStorage } from '../../dev/mobile/fakes/memory-storage';
 import { devAppSettings } from '../../dev/mobile/settings';
@@ -54,6 +58,7 @@ export function createTestPhone({
   const dataKey = randomBytes(32).toString('base64');
   const asyncStorage = createMemoryStorage();
   const usersByEmail = new Map();
+  const calls = createFakeCalls(true);
 
   function addPatient(userFields, patientFields) {
     const user = buildUser('patient', userFields);
@@ -87,7 +92,13 @@ export function createTestPhone({
     call: server.call,
     auth: createStubAuth(),
     cipher: nodeCipher,
-    dateTimePicker: nativeDateTimePicker,
+    biometrics: { authenticate: jest.fn(async () => 'succeeded') },
+    crashReporter: createFakeCrashReporter(),
+    exportFiles: createFakeExportFiles(),
+    healthSource: createFakeHealthSource(),
+    backgroundTask: createFakeBackgroundTask(),
+    calls,
+    createCallProvider: calls.createCallProvider,
     localNotifications: createFakeLocalNotifications(),
     pushGateway: createFakeClientPushGateway(),
     storage: createEncryptedStorage(asyncStorage, createMemoryStorage(), nodeCipher),

@@ -1,3 +1,5 @@
+import { escapeHtml } from '@seaglass/domain/html';
+
 import type { Email } from '../adapters/email-sender';
 import type { BackendSettings } from '../core/settings';
 
@@ -23,17 +25,6 @@ const STYLES = {
   link: 'display:inline-block;padding:14px 24px;border-radius:16px;background:#0B7A72;color:#FFFFFF;font-size:16px;font-weight:700;text-decoration:none',
   footer: 'padding:16px 28px;color:#526769;font-size:12px;line-height:16px',
 };
-
-const HTML_ENTITIES: Record<string, string> = {
-  '&': '&amp;',
-  '<': '&lt;',
-  '>': '&gt;',
-  '"': '&quot;',
-};
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"]/g, (character) => HTML_ENTITIES[character] ?? character);
-}
 
 function renderHtml({ subject, paragraphs, code, link }: EmailContent, footer: string): string {
   const blocks = [

@@ -18,6 +18,8 @@ export interface UserNotification {
   kind: NotificationKind;
   title: string;
   body: string;
+  /** Replaces `body` in the signed-in list. It is never pushed or e-mailed. */
+  detail?: string;
   /** The route that a tap opens in the recipient's app or portal. */
   link: string;
   createdAt: number;

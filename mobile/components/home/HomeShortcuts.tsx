@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ActionTile } from '@/components/ui/ActionTile';
 
 const SHORTCUTS = [
+  { label: 'Vent Zone', icon: 'book-outline', tone: 'violet', href: '/journal' },
   { label: 'Breathe', icon: 'leaf-outline', tone: 'info', href: '/exercises/breathing' },
   { label: 'Safety plan', icon: 'shield-checkmark-outline', tone: 'success', href: '/safety-plan' },
 ] as const;

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type Message, listUnreadMessages } from '@seaglass/domain/message';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { AppState } from 'react-native';
+import { IsCoveredContext } from '@/components/ui/cover-context';
 import { useAccount } from '@/hooks/use-account';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useCurrentTime } from '@/hooks/use-current-time';
@@ -14,13 +15,14 @@ export function useReadReceipts(
   const unreadMessages = listUnreadMessages(messages, useAccount().user.id);
   const lastReceivedAt = Math.max(0, ...unreadMessages.map(({ receivedAt }) => receivedAt));
   const isFocused = useIsFocused();
+  const isCovered = useContext(IsCoveredContext);
   const isOnline = useIsOnline();
   // It changes on a return to the foreground and on a timer, which also retries a failed call.
   const now = useCurrentTime();
 
   useEffect(() => {
-    const isVisible = isFocused && AppState.currentState !== 'background';
+    const isVisible = isFocused && !isCovered && AppState.currentState !== 'background';
     if (lastReceivedAt > 0 && isVisible && isOnline)
       markRead(lastReceivedAt).catch(() => undefined);
-  }, [lastReceivedAt, isFocused, isOnline, now, markRead]);
+  }, [lastReceivedAt, isFocused, isCovered, isOnline, now, markRead]);
 }

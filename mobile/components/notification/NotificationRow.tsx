@@ -19,7 +19,8 @@ export function NotificationRow({
   caption,
   onPress,
 }: NotificationRowProps): ReactNode {
-  const { kind, title, body, readAt } = notification;
+  const { kind, title, readAt } = notification;
+  const body = notification.detail ?? notification.body;
   const isUnread = readAt === null;
   return (
     <Touchable

@@ -3,6 +3,7 @@ import { getOnboardingStep } from '@seaglass/domain/consent';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { AppLockGate } from '@/components/app-lock/AppLockGate';
 import { CrisisSheetProvider } from '@/components/crisis/CrisisSheetProvider';
 import { useNavigationTheme } from '@/components/ui/use-navigation-theme';
 import { AccountContext } from '@/hooks/use-account';
@@ -38,7 +39,13 @@ function SignedInLayout({ stores }: { stores: PatientStores }): ReactNode {
 function SessionContent(): ReactNode {
   const { sessionStore } = usePatientApp();
   const state = useStore(sessionStore.store);
-  if (state.status === 'signedIn') return <SignedInLayout stores={state.scope} />;
+  if (state.status === 'signedIn') {
+    return (
+      <AppLockGate appLock={state.scope.appLock}>
+        <SignedInLayout stores={state.scope} />
+      </AppLockGate>
+    );
+  }
   if (state.status !== 'signedOut') {
     const hasFailed = state.status === 'restoreFailed';
     return <StartupScreen hasFailed={hasFailed} onRetry={sessionStore.restore} />;

@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WIDE_LAYOUT_MIN_WIDTH } from '@/constants/theme';
 import { joinClassNames } from './class-names';
+import { CoverableWindow } from './CoverableWindow';
 import { SheetBackdrop } from './SheetBackdrop';
 import { SheetHeader } from './SheetHeader';
 import { SheetWindow, type SheetWindowProps } from './SheetWindow';
@@ -33,9 +34,9 @@ export interface SheetProps {
 export function Sheet({ isOpen, Window = SheetWindow, ...panelProps }: SheetProps): ReactNode {
   if (!isOpen) return null;
   return (
-    <Window label={panelProps.title} onClose={panelProps.onClose}>
+    <CoverableWindow Window={Window} label={panelProps.title} onClose={panelProps.onClose}>
       <SheetPanel {...panelProps} />
-    </Window>
+    </CoverableWindow>
   );
 }
 

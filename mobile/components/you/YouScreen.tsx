@@ -3,7 +3,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ExerciseList } from '@/components/exercise/ExerciseList';
+import { JournalRow } from '@/components/journal/JournalRow';
 import { PatientScreen } from '@/components/layout/PatientScreen';
+import { RewardsRow } from '@/components/rewards/RewardsRow';
 import { SafetyPlanRow } from '@/components/safety-plan/SafetyPlanRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -28,7 +30,9 @@ export function YouScreen(): ReactNode {
       </ListGroup>
       <SectionLabel>For you</SectionLabel>
       <ListGroup>
+        <JournalRow />
         <SafetyPlanRow />
+        <RewardsRow />
       </ListGroup>
       <SectionLabel>Exercises</SectionLabel>
       <ExerciseList />
