@@ -1,1 +1,3 @@
 export * from './journal-entry';
+export * from './journal-search';
+export * from './journal-write';

@@ -1,0 +1,1 @@
+export { MoodHistoryScreen as default } from '@/components/mood-history/MoodHistoryScreen';

@@ -1,0 +1,77 @@
+import { MOOD_BACKDATE_MAX_DAYS } from '@seaglass/domain/mood';
+import { addDays, formatDate } from '@seaglass/domain/time';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { DataView } from '@/components/data/DataView';
+import { PatientScreen } from '@/components/layout/PatientScreen';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import { useLocalTime } from '@/hooks/use-local-time';
+import { useMoodEntries } from '@/hooks/use-mood-entries';
+
+import { DayEntries } from './DayEntries';
+import { getMonthRange } from './month-calendar';
+import { MoodCalendar } from './MoodCalendar';
+
+export function MoodHistoryScreen(): ReactNode {
+  const { today } = useLocalTime();
+  const [selectedDate, setSelectedDate] = useState(today);
+  const { startDate, endDate } = getMonthRange(selectedDate);
+  const result = useMoodEntries(startDate, endDate);
+  const canAdd = selectedDate >= addDays(today, -MOOD_BACKDATE_MAX_DAYS) && selectedDate <= today;
+  const emptyMessage = canAdd
+    ? 'No mood for this day. You can add one if you like.'
+    : `No mood for this day. Moods can be added for up to ${MOOD_BACKDATE_MAX_DAYS} days.`;
+
+  function showNextMonth(): void {
+    const lastDate = getMonthRange(addDays(endDate, 1)).endDate;
+    setSelectedDate(lastDate < today ? lastDate : today);
+  }
+
+  const addButton = (
+    <Button
+      icon="add"
+      label={`Add a mood for ${selectedDate === today ? 'today' : formatDate(selectedDate, 'short')}`}
+      onPress={() =>
+        router.navigate({ pathname: '/mood/log', params: { localDate: selectedDate } })
+      }
+    />
+  );
+
+  return (
+    <PatientScreen title="Mood history" footer={canAdd && addButton}>
+      <View className="-mb-1 -mr-2 flex-row items-center">
+        <Text variant="title" headingLevel={2} aria-live="polite" className="flex-1">
+          {formatDate(startDate, 'month')}
+        </Text>
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          onPress={() => setSelectedDate(addDays(startDate, -1))}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          isDisabled={endDate >= today}
+          onPress={showNextMonth}
+        />
+      </View>
+      <DataView result={result} skeletonHeights={[340, 100]}>
+        {(entries) => (
+          <>
+            <MoodCalendar {...{ entries, today, selectedDate }} onSelect={setSelectedDate} />
+            <SectionLabel>{formatDate(selectedDate, 'long')}</SectionLabel>
+            <DayEntries
+              entries={entries.filter(({ localDate }) => localDate === selectedDate)}
+              emptyMessage={emptyMessage}
+            />
+          </>
+        )}
+      </DataView>
+    </PatientScreen>
+  );
+}
