@@ -70,6 +70,7 @@ const invalidChanges = [
   ['journalEntries', 'a body in clear text', { body: 'Dear diary' }],
   ['journalEntries', 'an oversized body', { body: 'A'.repeat(20_044) }],
   ['journalEntries', 'a revision of 0', { revision: 0 }],
+  ['journalEntries', '21 write ids', { writeIds: Array(21).fill('write') }],
   ['reminders', 'a time of 24:00', { time: '24:00' }],
   ['reminders', 'an unknown kind', { kind: 'water' }],
   ['reminders', 'another userId', { userId: 'otherPatient' }],

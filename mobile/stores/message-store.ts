@@ -4,7 +4,7 @@ import { MESSAGE_PAGE_SIZE, createMessageService } from '@/services/message-serv
 import { type PagedLiveData, createPagedLiveData } from './core/live-data';
 import type { OutboxQueue } from './core/outbox-types';
 import type { PatientContext } from './core/patient-context';
-import type { PortalContext } from './portal-stores';
+import type { SessionContext } from './core/session-context';
 
 export interface MessageStore {
   thread: PagedLiveData<Message>;
@@ -15,7 +15,7 @@ export interface MessageStore {
 }
 
 export function createOwnMessage(
-  { dependencies, session }: PortalContext,
+  { dependencies, session }: SessionContext,
   patientId: string,
   body: string
 ): Message {

@@ -11,7 +11,7 @@ import {
   createPagedLiveData,
 } from './core/live-data';
 import type { StorageArea } from './core/storage-area';
-import type { PortalContext } from './portal-stores';
+import type { SessionContext } from './core/session-context';
 import { type PushStore, createPushStore } from './push-store';
 
 const PAGE_SIZE = 30;
@@ -29,7 +29,7 @@ export interface NotificationStore {
 
 /** Serves the phone app, which has a `cache`, and the portal. */
 export function createNotificationStore(
-  context: PortalContext & { cache?: StorageArea }
+  context: SessionContext & { cache?: StorageArea }
 ): NotificationStore {
   const { dependencies, session, account, cache } = context;
   const service = createNotificationService(dependencies.server, session.userId);

@@ -45,10 +45,10 @@ export async function openPatientStores(
   session: Session
 ): Promise<PatientStores> {
   const context = await openPatientContext(dependencies, session);
-  const mood = createMoodStore(context);
-  const questionnaire = createQuestionnaireStore(context);
   const stores: PatientStores = {
     ...context,
+    mood: createMoodStore(context),
+    questionnaire: createQuestionnaireStore(context),
     companion: createCompanionStore(context),
     safetyPlan: createSafetyPlanStore(context),
     journal: createJournalStore(context),
@@ -63,8 +63,6 @@ export async function openPatientStores(
     dataExport: createExportStore(context),
     privacy: createPrivacyStore(context),
     health: createHealthStore(context),
-    mood,
-    questionnaire,
   };
   context.outbox.start();
   return stores;

@@ -1,14 +1,13 @@
 import type { PortalDependencies } from '@/adapters/dependencies';
 import { createAccountService } from '@/services/account-service';
 
-import { type AccountStore, createAccountStore } from './account-store';
+import { createAccountStore } from './account-store';
 import type { Session } from './core/session';
+import type { SessionContext } from './core/session-context';
 
 /** What the store of each portal feature is built from. */
-export interface PortalContext {
+export interface PortalContext extends SessionContext {
   dependencies: PortalDependencies;
-  session: Session;
-  account: AccountStore;
 }
 
 /** One staff member's stores. Each is created on first use, since a role needs only some. */

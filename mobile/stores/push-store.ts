@@ -2,7 +2,7 @@ import type { PushConfig } from '@seaglass/domain/notification';
 import { type StoreApi, createStore } from 'zustand';
 import { createPushService } from '@/services/push-service';
 import { type LiveData, createRequestData } from './core/live-data';
-import type { PortalContext } from './portal-stores';
+import type { SessionContext } from './core/session-context';
 
 /** `undecided` until the user has answered the explanation on this device. */
 export type PushStatus = 'loading' | 'undecided' | 'off' | 'on' | 'denied' | 'unsupported';
@@ -16,7 +16,7 @@ export interface PushStore {
   refresh(): Promise<void>;
 }
 
-export function createPushStore({ dependencies, session }: PortalContext): PushStore {
+export function createPushStore({ dependencies, session }: SessionContext): PushStore {
   const { server, pushGateway, storage } = dependencies;
   const service = createPushService(server, pushGateway, session.installationId);
   const store = createStore<{ status: PushStatus }>(() => ({ status: 'loading' }));

@@ -35,7 +35,7 @@ export function addNotification(
 export function addEmailDelivery(
   context: BackendContext,
   transaction: Transaction,
-  event: Required<NotificationEvent>
+  event: NotificationEvent & Required<Pick<NotificationEvent, 'email'>>
 ): void {
   const delivery: NotificationDelivery = {
     ...createDelivery(event, context.clock.getCurrentTime()),

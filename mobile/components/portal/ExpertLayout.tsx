@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useRequestCount } from '@/components/appointment-queue/use-expert-appointments';
+import { OngoingCallBanner } from '@/components/call/OngoingCallBanner';
 import { ExpertAlertBanner } from '@/components/notification/ExpertAlertBanner';
 import { useUnreadNotificationCount } from '@/components/notification/use-unread-notification-count';
 import { usePatientCounts, usePatientSummaries } from '@/hooks/use-patient-summaries';
@@ -53,6 +54,7 @@ export function ExpertLayout(): ReactNode {
             message="New flags and messages will not appear until the connection is back."
           />
           <ExpertAlertBanner />
+          <OngoingCallBanner />
         </>
       }
     />

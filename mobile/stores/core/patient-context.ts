@@ -1,10 +1,9 @@
 import type { PatientDependencies } from '@/adapters/dependencies';
 
-import type { AccountStore } from '../account-store';
 import type { PointsStore } from '../points-store';
 import type { ProfileStore } from '../profile-store';
 import type { Outbox } from './outbox-types';
-import type { Session } from './session';
+import type { SessionContext } from './session-context';
 import type { StorageArea } from './storage-area';
 
 /** Encrypts with the patient's data key, for text that is stored on the server. */
@@ -14,9 +13,8 @@ export interface DataCipher {
 }
 
 /** What the store of each patient feature is built from. */
-export interface PatientContext {
+export interface PatientContext extends SessionContext {
   dependencies: PatientDependencies;
-  session: Session;
   patientId: string;
   /** Server data and device preferences. Sign-out clears it. */
   cache: StorageArea;
@@ -24,7 +22,6 @@ export interface PatientContext {
   drafts: StorageArea;
   outbox: Outbox;
   dataCipher: DataCipher;
-  account: AccountStore;
   profile: ProfileStore;
   points: PointsStore;
   /** The profile's time zone, which defines the patient's local date. */
