@@ -1,1 +1,2 @@
 export * from './signaling-message';
+export * from './signal';

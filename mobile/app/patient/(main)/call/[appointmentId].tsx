@@ -1,0 +1,1 @@
+export { PatientCallScreen as default } from '@/components/call/PatientCallScreen';

@@ -1,0 +1,1 @@
+export { ExpertCallPage as default } from '@/components/call/ExpertCallPage';
