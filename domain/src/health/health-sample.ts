@@ -19,3 +19,20 @@ export interface HealthSample {
   endAt: number;
   sourceId: string;
 }
+
+export const HEALTH_METRIC_UNITS: Record<HealthMetric, string> = {
+  steps: 'steps',
+  sleep_minutes: 'min',
+  heart_rate: 'bpm',
+  active_energy: 'kcal',
+  exercise_minutes: 'min',
+};
+
+export function getHealthSampleId(metric: HealthMetric, localDate: string): string {
+  return `${metric}_${localDate}`;
+}
+
+/** Today's value keeps changing until midnight, except for sleep, which ended in the morning. */
+export function isCompleteSample({ metric, localDate }: HealthSample, today: string): boolean {
+  return metric === 'sleep_minutes' || localDate < today;
+}

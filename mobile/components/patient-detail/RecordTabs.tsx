@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { HealthPanel } from '@/components/health/portal/HealthPanel';
 import { MedicationsPanel } from '@/components/medication/portal/MedicationsPanel';
 import { Tabs } from '@/components/ui/Tabs';
 import { FlagsTab } from './FlagsTab';
@@ -14,6 +15,7 @@ const TABS = [
   { value: 'moods', label: 'Moods', Panel: MoodsTab },
   { value: 'questionnaires', label: 'Questionnaires', Panel: QuestionnairesTab },
   { value: 'medications', label: 'Medications', Panel: MedicationsPanel },
+  { value: 'health', label: 'Health', Panel: HealthPanel },
   { value: 'flags', label: 'Flags', Panel: FlagsTab },
 ] as const;
 

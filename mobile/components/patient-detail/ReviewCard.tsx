@@ -9,26 +9,17 @@ import {
 } from '@seaglass/domain/summary';
 import { formatDate } from '@seaglass/domain/time';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { DataView } from '@/components/data/DataView';
+import { SleepReviewFact } from '@/components/health/portal/SleepReviewFact';
 import { Card } from '@/components/ui/Card';
-import { RowContent, type RowContentProps } from '@/components/ui/RowContent';
 import { combineResults, useLiveData, type LiveResult } from '@/hooks/use-live-data';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import type { RecordProps } from './record-props';
 import { describeAdherence, describeMoodReview, describeScoreReview } from './review-facts';
+import { ReviewFact } from './ReviewFact';
 
 interface ReviewCardProps extends RecordProps {
   recentDays: LiveResult<DailyMood[]>;
-}
-
-function ReviewFact({ fact }: { fact: RowContentProps | null }): ReactNode {
-  if (!fact) return null;
-  return (
-    <View className="flex-row items-center gap-3">
-      <RowContent {...fact} />
-    </View>
-  );
 }
 
 export function ReviewCard({ patient, summary, record, recentDays }: ReviewCardProps): ReactNode {
@@ -55,6 +46,7 @@ export function ReviewCard({ patient, summary, record, recentDays }: ReviewCardP
             ))}
             <ReviewFact fact={describeMoodReview(reviewMoods(data.days, period))} />
             <ReviewFact fact={describeAdherence(adherence)} />
+            {patient.hasHealthConsent && <SleepReviewFact patientId={patient.id} period={period} />}
           </>
         )}
       </DataView>

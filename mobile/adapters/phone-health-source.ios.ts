@@ -1,0 +1,1 @@
+export { healthKitSource as phoneHealthSource } from './health-kit-source';

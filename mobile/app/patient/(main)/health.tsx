@@ -1,0 +1,1 @@
+export { HealthLinkScreen as default } from '@/components/health/HealthLinkScreen';
