@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
-/** A document id. The pattern excludes `/`, so an id can never change a path. */
-export const idSchema = z.string().regex(/^[\w:-]{1,160}$/, 'This id is not valid.');
+/** A document id. It has no `/`, which would change a path, and no reserved `__` prefix. */
+export const idSchema = z.string().regex(/^(?!__)[\w:-]{1,160}$/, 'This id is not valid.');
 
 /** Milliseconds since the Unix epoch. */
 export const timestampSchema = z.number().int().nonnegative().max(8.64e15);

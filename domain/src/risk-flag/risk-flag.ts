@@ -54,7 +54,7 @@ export const acknowledgeRiskFlagContract = defineContract({
   input: z.object({
     patientId: idSchema,
     // A flag id is a response id with a suffix, so it can be longer than `idSchema` allows.
-    flagId: z.string().regex(/^[\w:-]{1,200}$/, 'This id is not valid.'),
+    flagId: z.string().regex(/^(?!__)[\w:-]{1,200}$/, 'This id is not valid.'),
     note: createOptionalTextSchema('The note', ACKNOWLEDGEMENT_NOTE_MAX_LENGTH),
   }),
   output: emptySchema,

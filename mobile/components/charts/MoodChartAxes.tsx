@@ -1,52 +1,24 @@
-import { formatDate } from '@seaglass/domain/time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MoodFace } from '@/components/ui/MoodFace';
 import { MOOD_LEVELS } from '@/constants/mood-scale';
-import { getSpreadPosition } from './chart-geometry';
-import { ChartLabel } from './ChartLabel';
-import { getDayX, getScoreY } from './mood-chart-layout';
+import { DateAxis, type DateAxisProps } from './DateAxis';
+import { getScoreY } from './mood-chart-layout';
 
 const FACE_SIZE = 20;
-const WEEK_DAY_COUNT = 7;
-const WIDE_CHART_MIN_WIDTH = 480;
-const DATE_LABEL_HALF_WIDTH = 20;
 
-interface MoodChartAxesProps {
-  dates: readonly string[];
-  width: number;
-  height: number;
-}
-
-export function MoodChartAxes({ dates, width, height }: MoodChartAxesProps): ReactNode {
-  const isWeek = dates.length <= WEEK_DAY_COUNT;
-  const rangeLabelCount = width >= WIDE_CHART_MIN_WIDTH ? 5 : 3;
-  const labelCount = isWeek ? dates.length : rangeLabelCount;
-  const labeledIndexes = Array.from({ length: labelCount }, (_, index) =>
-    Math.round(getSpreadPosition(index, labelCount, 0, dates.length - 1))
-  );
-  const maxLabelX = isWeek ? width : width - DATE_LABEL_HALF_WIDTH;
+export function MoodChartAxes(props: DateAxisProps): ReactNode {
   return (
     <>
       {MOOD_LEVELS.map((level) => (
         <View
           key={level}
           className="absolute left-0"
-          style={{ top: getScoreY(level, height) - FACE_SIZE / 2 }}>
+          style={{ top: getScoreY(level, props.height) - FACE_SIZE / 2 }}>
           <MoodFace score={level} size={FACE_SIZE} />
         </View>
       ))}
-      {dates.map(
-        (date, index) =>
-          labeledIndexes.includes(index) && (
-            <ChartLabel
-              key={date}
-              x={Math.min(getDayX(index, dates.length, width), maxLabelX)}
-              y={height - 12}>
-              {formatDate(date, isWeek ? 'shortWeekday' : 'short')}
-            </ChartLabel>
-          )
-      )}
+      <DateAxis {...props} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { HealthSyncEffects } from '@/components/health/HealthSyncEffects';
 import { ReminderEffects } from '@/components/reminder/ReminderEffects';
 import { NotificationOverlay } from '@/components/notification/NotificationOverlay';
 
@@ -9,6 +10,7 @@ export function MainLayout(): ReactNode {
     <>
       <Stack screenOptions={{ headerShown: false }} />
       <ReminderEffects />
+      <HealthSyncEffects />
       <NotificationOverlay />
     </>
   );

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ExerciseList } from '@/components/exercise/ExerciseList';
+import { HealthLinkRow } from '@/components/health/HealthLinkRow';
 import { JournalRow } from '@/components/journal/JournalRow';
 import { PatientScreen } from '@/components/layout/PatientScreen';
 import { RewardsRow } from '@/components/rewards/RewardsRow';
@@ -33,6 +34,7 @@ export function YouScreen(): ReactNode {
         <JournalRow />
         <SafetyPlanRow />
         <RewardsRow />
+        <HealthLinkRow />
       </ListGroup>
       <SectionLabel>Exercises</SectionLabel>
       <ExerciseList />
