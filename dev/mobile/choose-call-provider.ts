@@ -4,6 +4,7 @@ import { createBrowserCallProvider } from '@/adapters/call/browser-call-provider
 import type { CreateCallProvider } from '@/adapters/call/call-provider';
 
 import { createFakeCalls } from './fakes/fake-call-provider';
+import { FakeVideoView } from './fakes/FakeVideoView';
 
 const SETTING_NAME = 'calls';
 const REMOTE_JOIN_DELAY_MS = 3 * SECOND_MS;
@@ -17,7 +18,7 @@ export function chooseCallProvider(side: 'phone' | 'portal'): CreateCallProvider
   if (setting) localStorage.setItem(SETTING_NAME, setting);
   if (localStorage.getItem(SETTING_NAME) === 'real') return createBrowserCallProvider;
 
-  const fakeCalls = createFakeCalls(side === 'phone');
+  const fakeCalls = createFakeCalls(side === 'phone', FakeVideoView);
   fakeCalls.remoteJoinDelayMs = REMOTE_JOIN_DELAY_MS;
   Object.assign(window, { fakeCalls });
   return fakeCalls.createCallProvider;
