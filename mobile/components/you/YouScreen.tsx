@@ -8,6 +8,7 @@ import { JournalRow } from '@/components/journal/JournalRow';
 import { PatientScreen } from '@/components/layout/PatientScreen';
 import { RewardsRow } from '@/components/rewards/RewardsRow';
 import { SafetyPlanRow } from '@/components/safety-plan/SafetyPlanRow';
+import { SettingsRow } from '@/components/settings/SettingsRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -39,6 +40,7 @@ export function YouScreen(): ReactNode {
       <SectionLabel>Exercises</SectionLabel>
       <ExerciseList />
       <ListGroup>
+        <SettingsRow />
         <SignOutRow />
       </ListGroup>
     </PatientScreen>
