@@ -23,12 +23,15 @@ function createWriterPlugin(): Plugin {
 }
 
 /** Bundles the dev entry once, and returns the bundler so that the caller can watch. */
-export async function bundleFunctions({ functionsDirectory }: Stack): Promise<BuildContext> {
+export async function bundleFunctions(
+  { functionsDirectory }: Stack,
+  entryFile = 'dev/backend/index.ts'
+): Promise<BuildContext> {
   mkdirSync(functionsDirectory, { recursive: true });
   writeFileSync(path.join(functionsDirectory, 'package.json'), JSON.stringify(functionsManifest));
   const bundler = await context({
     ...bundleOptions,
-    entryPoints: [path.join(rootDirectory, 'dev/backend/index.ts')],
+    entryPoints: [path.join(rootDirectory, entryFile)],
     outfile: path.join(functionsDirectory, functionsManifest.main),
     write: false,
     plugins: [createWriterPlugin()],

@@ -12,7 +12,7 @@ export interface Stack {
   firebaseConfigFile: string;
 }
 
-export function defineStack(name: 'dev' | 'test', host = '127.0.0.1'): Stack {
+export function defineStack(name: 'dev' | 'test' | 'benchmark', host = '127.0.0.1'): Stack {
   const stateDirectory = path.join(rootDirectory, '.cache', name);
   return {
     host,
