@@ -96,6 +96,7 @@ export function createCompanionStore(context: PatientContext): CompanionStore {
       const messages = await decryptMessages(await service.sendMessage(id, text));
       if (messages.length === 0) return removePendingMessage(id);
       thread.updateData((page) => ({ ...page, items: mergeById(page.items, messages) }));
+      if (thread.store.getState().error) thread.refresh();
     } catch (error) {
       setFailureMessage(id, getErrorMessage(error));
     }

@@ -3,7 +3,7 @@ export const REPLY_DISCLAIMER = 'AI reply · not clinical advice';
 
 /** Replaces the model's reply after any sign of risk. */
 export const CRISIS_REPLY =
-  "I'm really glad you told me. What you're feeling matters, and you deserve support from a person right now. I'm an AI and can't contact anyone for you. Please call or text the crisis line, or reach out to someone you trust. If you're in immediate danger, call the emergency number.";
+  "I'm really glad you told me. What you're feeling matters, and you deserve support from a person right now. I'm an AI and can't contact anyone for you. Please call the crisis line, or reach out to someone you trust. If you're in immediate danger, call the emergency number.";
 
 export const EXERCISES = ['breathing', 'grounding'] as const;
 export type Exercise = (typeof EXERCISES)[number];

@@ -1,46 +1,84 @@
 import { compilePhrases } from './compile-phrases';
-import { normalizeText } from './normalize-text';
+import { normalizeText, removeAdverbs } from './normalize-text';
 import { ACTION_RULES } from './rules/actions';
-import { DISTRESS_CUES, RISK_CUES } from './rules/cues';
 import { EXCLUSIONS } from './rules/exclusions';
 import { IDEATION_RULES } from './rules/ideation';
+import { INDIRECT_RULES } from './rules/indirect';
+import {
+  ANCHOR_SIGNALS,
+  LONG_TEXT_SCORE_THRESHOLD,
+  SCORE_THRESHOLD,
+  SIGNALS,
+  SIGNAL_WEIGHTS,
+  type Signal,
+} from './rules/weights';
+
+/** Signals add up only within this many sentences, so that length alone raises no score. */
+const WINDOW_SENTENCE_COUNT = 3;
 
 interface CompiledRules {
   exclusions: RegExp[];
   statements: RegExp[];
-  riskCues: RegExp[];
-  distressCues: RegExp[];
+  signals: { name: Signal; pattern: RegExp }[];
 }
 
 let compiledRules: CompiledRules | undefined;
 
-function compileGroups(groups: Record<string, string[]>, flags?: string): RegExp[] {
-  return Object.values(groups).map((phrases) => compilePhrases(phrases, flags));
-}
-
 /** Compiled on first use, so that the app's start does not wait for it. */
 function getCompiledRules(): CompiledRules {
   compiledRules ??= {
-    exclusions: compileGroups(EXCLUSIONS, 'g'),
-    statements: [...compileGroups(IDEATION_RULES), ...compileGroups(ACTION_RULES)],
-    riskCues: compileGroups(RISK_CUES),
-    distressCues: compileGroups(DISTRESS_CUES),
+    exclusions: Object.values(EXCLUSIONS).map((phrases) => compilePhrases(phrases, 'g')),
+    statements: [IDEATION_RULES, ACTION_RULES, INDIRECT_RULES]
+      .flatMap(Object.values)
+      .map((phrases) => compilePhrases(phrases)),
+    signals: (Object.keys(SIGNALS) as Signal[]).map((name) => ({
+      name,
+      pattern: compilePhrases(SIGNALS[name]),
+    })),
   };
   return compiledRules;
 }
 
+/** Returns the signals of each run of neighbouring sentences. */
+function listSignalWindows(text: string): Set<Signal>[] {
+  const { signals } = getCompiledRules();
+  const signalsBySentence = text
+    .split(' . ')
+    .filter(Boolean)
+    .map((sentence) =>
+      signals.filter(({ pattern }) => pattern.test(` . ${sentence} . `)).map(({ name }) => name)
+    );
+  const windowCount = Math.max(1, signalsBySentence.length - WINDOW_SENTENCE_COUNT + 1);
+  return Array.from(
+    { length: windowCount },
+    (_, index) => new Set(signalsBySentence.slice(index, index + WINDOW_SENTENCE_COUNT).flat())
+  );
+}
+
+function hasEnoughSignals(text: string): boolean {
+  const windows = listSignalWindows(text);
+  const threshold = windows.length > 1 ? LONG_TEXT_SCORE_THRESHOLD : SCORE_THRESHOLD;
+  return windows.some((signals) => calculateScore(signals) >= threshold);
+}
+
+function calculateScore(signals: Set<Signal>): number {
+  if (!ANCHOR_SIGNALS.some((name) => signals.has(name))) return 0;
+  return [...signals].reduce((score, name) => score + SIGNAL_WEIGHTS[name], 0);
+}
+
 /**
  * Returns whether the English `text` suggests that its writer is at risk of suicide or self-injury.
- * It takes one statement, two kinds of risk cue, or one kind of risk cue with distress.
+ * It takes one statement, or weaker signals whose weights reach the threshold.
  */
 export function detectCrisisLanguage(text: string): boolean {
-  const { exclusions, statements, riskCues, distressCues } = getCompiledRules();
+  const { exclusions, statements } = getCompiledRules();
   const literalText = exclusions.reduce(
     (remainder, exclusion) => remainder.replace(exclusion, 'excluded '),
     normalizeText(text)
   );
-  const isMatch = (pattern: RegExp): boolean => pattern.test(literalText);
-  if (statements.some(isMatch)) return true;
-  const riskCueCount = riskCues.filter(isMatch).length;
-  return riskCueCount >= 2 || (riskCueCount === 1 && distressCues.some(isMatch));
+  const variants = [literalText, removeAdverbs(literalText)];
+  return (
+    statements.some((pattern) => variants.some((variant) => pattern.test(variant))) ||
+    hasEnoughSignals(literalText)
+  );
 }

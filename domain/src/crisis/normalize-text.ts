@@ -1,4 +1,4 @@
-import { FILLER_WORDS, KEY_WORDS, SPLIT_WORDS, VARIANTS } from './spellings';
+import { ADVERBS, FILLER_WORDS, KEY_WORDS, SPLIT_WORDS, VARIANTS } from './spellings';
 
 const MIN_TYPO_LENGTH = 6;
 const LEETSPEAK: Record<string, string> = {
@@ -42,7 +42,9 @@ const splitWordPattern = new RegExp(`\\b(?:${Object.keys(SPLIT_WORDS).join('|')}
 /** A number with a unit, such as `3am` or `50mg`, is not leetspeak. */
 function decodeLeetspeak(word: string): string {
   if (!/[a-z]/.test(word) || /^\d+(am|pm|mg|st|nd|rd|th|s|k|x)$/.test(word)) return word;
-  return word.replace(/[013457@$!*]/g, (symbol) => LEETSPEAK[symbol] ?? symbol);
+  return word
+    .replace(/11/g, 'll')
+    .replace(/[013457@$!*]/g, (symbol) => LEETSPEAK[symbol] ?? symbol);
 }
 
 function normalizeWord(rawWord: string): string {
@@ -54,7 +56,10 @@ function normalizeWord(rawWord: string): string {
     (isStretched ? keyWordsByCollapsedForm.get(collapsedWord) : undefined) ??
     (/(.)\1\1/.test(word) ? standardForms.get(collapsedWord) : undefined) ??
     // "thinkin" and "cuttin", but not "again" or "within".
-    word.replace(/^(?!with|marg|cous|beg|aspir|insul)([a-z]{2,12}[^aeiou]|be|do|go)in$/, '$1ing')
+    word.replace(
+      /^(?!with|cous|beg|coff|aspir|insul|klonop)([a-z]{2,12}[^aeiou]|be|do|go)in$/,
+      '$1ing'
+    )
   );
 }
 
@@ -80,4 +85,11 @@ export function normalizeText(text: string): string {
   return ` . ${words.filter(Boolean).join(' ')} . `
     .replace(splitWordPattern, (words) => SPLIT_WORDS[words] ?? words)
     .replace(/ +/g, ' ');
+}
+
+export function removeAdverbs(normalizedText: string): string {
+  return normalizedText
+    .split(' ')
+    .filter((word) => !ADVERBS.has(word))
+    .join(' ');
 }

@@ -10,6 +10,11 @@ export const VARIANTS: Record<string, string> = {
   'i do not care': 'idc idgaf',
   'i want to': 'iwanna',
   'it is': 'its tis',
+  'tonight is': 'tonights',
+  'nobody is': 'nobodys noones',
+  'everyone is': 'everyones everybodys',
+  'life is': 'lifes',
+  'who would': 'whod',
   'it will': 'itll',
   'it would': 'itd',
   'that is': 'thats',
@@ -20,6 +25,7 @@ export const VARIANTS: Record<string, string> = {
   'they are': 'theyre',
   'you will': 'youll',
   'you would': 'youd',
+  'everything is': 'everythings',
   'you are': 'youre',
   'you have': 'youve',
   'he would': 'hed',
@@ -38,18 +44,24 @@ export const VARIANTS: Record<string, string> = {
   'have not': 'havent hasnt',
   'had not': 'hadnt',
   not: 'aint nae',
-  'want to': 'wanna wana wna wanta wantto',
+  'want to': 'wanna wana wna waan wanta wantto',
   'going to': 'gonna gona gunna gon finna gna',
   'trying to': 'tryna',
   'about to': 'boutta bouta',
   'have to': 'gotta',
   about: 'abt bout',
   am: 'm',
-  anymore: 'nymore anymo',
+  anymore: 'nymore anymo anymair',
+  and: 'n nd',
+  be: 'b',
+  people: 'ppl',
+  want: 'wnat wnt',
+  things: 'thngs',
   because: 'cuz coz cos bc bcuz',
   burden: 'burdon burdun berden',
   dead: 'ded unalived',
   do: 'does',
+  disappear: 'dissapear dissappear disapear',
   dying: 'dieing',
   everyone: 'everybody every1 evry1',
   anyone: 'anybody any1',
@@ -72,10 +84,11 @@ export const VARIANTS: Record<string, string> = {
   suicide: 'sewerslide sewercide seppuku suiside sucide suicde suacide suecide suiced ctb',
   suicidal: 'sewerslidal suisidal sucidal suicidle suicidial suacidal',
   'kill myself': 'kms kmsing killmyself',
+  this: 'dis',
   the: 'teh da',
   though: 'tho',
   thoughts: 'thots thougts thoughs',
-  to: '2',
+  to: '2 tae',
   tomorrow: 'tmrw tmr tomoro tommorow 2moro',
   tonight: 'tonite 2nite 2night tn',
   was: 'were',
@@ -104,6 +117,8 @@ export const SPLIT_WORDS: Record<string, string> = {
   'sui cide': 'suicide',
   'sui cidal': 'suicidal',
   'un alive': 'unalive',
+  'better of dead': 'better off dead',
+  'better of without': 'better off without',
   'kind of': '',
   'sort of': '',
   'low key': '',
@@ -117,5 +132,12 @@ export const KEY_WORDS = `suicide suicidal myself overdose overdosed anymore eve
 /** Words that change no rule's meaning. Dropping them lets a rule ignore where they stand. */
 export const FILLER_WORDS = `just jus really rly literally honestly genuinely seriously actually
   simply truly totally completely absolutely basically definitely probably prob prolly maybe perhaps
-  kinda sorta lowkey highkey deadass legit even very quietly secretly fucking fuckin fking fkn
+  already kinda sorta lowkey highkey deadass legit even very quietly secretly fucking fuckin fking fkn
   freaking effing bloody damn goddamn tbh ngl fr lol lmao haha um uh`.split(/\s+/);
+
+/** Some rules name these words and others must skip them, so statements are tried both ways. */
+export const ADVERBS = new Set(
+  `still so finally ever always often sometimes constantly desperately badly only also now then like
+  please somehow eventually slowly peacefully quickly painlessly suddenly lately recently currently
+  strongly increasingly pretty quite much both straight`.split(/\s+/)
+);

@@ -39,7 +39,12 @@ export function CompanionOptions(): ReactNode {
 
   return (
     <>
-      <IconButton label="Chat options" icon="ellipsis-horizontal" onPress={() => setView('menu')} />
+      <IconButton
+        label="Chat options"
+        icon="ellipsis-horizontal"
+        className="-ml-5 -mr-1"
+        onPress={() => setView('menu')}
+      />
       <Sheet isOpen={view === 'menu'} title="Chat options" onClose={close}>
         <ListGroup isPlain>
           <ExerciseRow exercise="breathing" onOpen={close} />

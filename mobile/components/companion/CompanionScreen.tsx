@@ -1,5 +1,6 @@
 import { isConsentActive } from '@seaglass/domain/companion';
 import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ChatNotice } from '@/components/chat/ChatNotice';
 import { DataView } from '@/components/data/DataView';
@@ -17,11 +18,13 @@ import { CompanionOptions } from './CompanionOptions';
 import { ScrollArea } from './ScrollArea';
 
 const DISCLAIMER = "An AI, not a person or a clinician. Your care team can't see this chat.";
+const OFFLINE_MESSAGE = "You're offline, so the companion can't reply. The exercises still work.";
 
 export function CompanionScreen(): ReactNode {
   const { stores, clinicConfig } = useSignedInPatient();
   const consent = useLiveData(stores.companion.consent);
   const status = useLiveData(stores.companion.status);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   // While the status is unknown the chat stays usable, and a failed send gives the reason.
   const isAvailable = clinicConfig.isCompanionEnabled && status.data?.isModelConfigured !== false;
   const hasConsent = isConsentActive(consent.data ?? null);
@@ -53,7 +56,8 @@ export function CompanionScreen(): ReactNode {
       gradient={CHAT_GRADIENTS[useThemeName()]}
       isScrollable={false}
       isPadded={false}
-      offlineMessage="You're offline, so the companion can't reply. The exercises still work.">
+      // On a small phone, the keyboard leaves no room for the banner.
+      offlineMessage={isKeyboardVisible ? null : OFFLINE_MESSAGE}>
       <ChatNotice icon="lock-closed-outline" text={DISCLAIMER} />
       {renderBody()}
     </PatientScreen>

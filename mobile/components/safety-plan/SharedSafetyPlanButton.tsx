@@ -1,6 +1,7 @@
 import type { Patient } from '@seaglass/domain/patient';
 import { SECTION_KEYS, isSafetyPlanEmpty, listEntries } from '@seaglass/domain/safety-plan';
 import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { DataView } from '@/components/data/DataView';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -26,14 +27,15 @@ function SharedSafetyPlan({ patient }: { patient: Patient }): ReactNode {
         isSafetyPlanEmpty(plan) ? (
           <EmptyState illustration="safety" title="Nothing in the plan yet" />
         ) : (
-          <>
+          // Focusable, so that a keyboard can scroll a plan that has no controls.
+          <View tabIndex={0} className="gap-5">
             <Text variant="label" tone="muted">
               {`Written and shared by ${patient.displayName}. Last changed: ${formatDateTime(plan.updatedAt)}.`}
             </Text>
             {SECTION_KEYS.map((key) => (
               <SectionContent key={key} sectionKey={key} entries={listEntries(plan, key)} />
             ))}
-          </>
+          </View>
         )
       }
     </DataView>

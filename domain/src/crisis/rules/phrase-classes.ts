@@ -1,16 +1,16 @@
 // Phrases that several rules share. compile-phrases.ts defines the notation, and spellings.ts the
 // normalised forms: "can't" is `can not`, "were" is `was`, and "just" or "really" is dropped.
 
-export const WISH = `(want to | wants to | wanted to | wanting to | wish to | wish i could | would like to
+export const WISH = `(want to | wants to | wanted to | wanting to | wish to | wish i could | give anything to | can not wait to | would like to
   | would love to | would rather | would sooner | would prefer to | long to | longing to | need to
-  | urge to | urges to | desire to | hope to | hoping to | tempted to | deserve to | desperate to)`;
+  | urge to | urges to | desire to | hope to | hoping to | ready to | trying not to | tempted to | deserve to | desperate to)`;
 
 export const HOPE = `(wish | wishing | wished | hope | hoping | hoped | pray | praying | prayed | prays
   | if only | beg* (god | the lord) | ask* (god | the lord))`;
 
 export const INTENT = `(going to | i will | about to | ready to | plan to | planning to | planning on
   | planned to | decided to | intend to | time to | i might | i should | might as well | may as well
-  | have to | close to | fixing to | courage to | guts to | nerve to | strength to)`;
+  | have to | close to | fixing to | courage to | guts to | nerve to | strength to | balls to | verge of | end up | closer to)`;
 
 export const THINK = `((think | thinks | thinking | thought | thoughts | fantasi* | daydream* | dream*
   | obsess* | wonder*) [a lot | more | constantly | again | daily | often] (about | of | over)
@@ -26,21 +26,35 @@ export const UNWILLING = `(not want to | not want | nomore want to | no (desire 
 export const WEARY = `((tired | sick | weary | exhausted | fed up | had enough | done | finished | over
   | through) (of | with | from) | hate)`;
 
-/** Ends a phrase where a further word would change its meaning, as in "be here for the meeting". */
-export const END = `(. | anymore | nomore | at all | forever | permanently | for good | and | but | or | so
-  | because | i | if | when | either | though | tonight | today | now | right now | rn | already | soon
-  | sometimes | again | lately | most | every | much longer | like this | please | anyway* | man | bro
-  | it is | that | the | my | nobody | everyone | everything | nothing | there is | what | this is)`;
+/** Words that start an object or a complement. */
+const COMPLEMENT = `(a | an | the | my | his | her | our | your | their | this | that | these | those | him
+  | them | me | you | it | here | there | to | for | at | in | on | of | with | without | from | by | near
+  | off | up | out | over | through | about | around | under | like | as | when | while | until | during
+  | next | alone | together | somewhere | abroad | early | late | paycheck | room | insurance | is | was
+  | has | people | much | properly | right | back)`;
 
-export const DEAD = `(dead | gone | not here | not around | not alive | nomore (here | around | alive)
+/** Ends a phrase where a complement would change its meaning, as in "be here for the meeting". */
+export const END = `(!(${COMPLEMENT} | excluded) | at all | for good | for real | a lot | right now | it is | that is
+  | there is | this is | like this | much longer | the (most | more) | in (general | peace | my sleep)
+  | at this point | in the morning | for (years | months | weeks | days | a (long time | while) | so long | as long | the (past | last)) | over this | with (all | every) | on (a daily | this (earth | planet)) | in this (world | body | life) | these days)`;
+
+export const DEAD = `(dead | gone | not here | not around | not alive | nomore (here | around | alive) | long gone | out of the way | not born
   | in the ground | (six | 6) feet under | out of the picture | never born)`;
 
 export const EXIST = `(exist | existing | be alive | being alive | stay alive | staying alive | been born
-  | be born | being born | (be | being | stay | live | living | exist) (on | in) (this | the) (earth
+  | be born | being born | do life | (be | being | stay | live | living | exist | remain) [here] (on | in) (this | the) (earth
   | planet | world))`;
 
-export const LIVE = `(${EXIST} | (live | living | life | breathing | be here | being here | be around
+export const LIVE = `(${EXIST} | (live | living | life | breathe | breathing | be here | being here | be around
   | this life | this world | my life | existence) ${END})`;
+
+/** Any way to say that the writer is dead, in any inflection. */
+export const OWN_END = `((die | dying | be dead | being dead | i (was | am | would be) dead | i [had | have] died
+  | (not | nomore | never) [to] (be | being) (here | around | alive) | (be | being | i was) gone
+  | i (was | am) (not | nomore) (here | around | alive) | <(can | could)> (not | never | nomore) [to] (exist | existed | existing | live | living)
+  | (stop | stopped | quit | cease) (existing | living | breathing | being alive | to exist | to be)
+  | (not | never) [have to] (wake | waking | woke) up | (get | getting | got | be) (hit | run over | killed) by .. (car | bus | truck | train | lorry)
+  | meet my maker | bleed out | (remove | removing | erase) myself | (take | taking) myself out [of the (picture | equation)]) ${END})`;
 
 export const OTHERS = `(everyone | they | people | world | family | kids | children | wife | husband
   | partner | parents | mum | mom | dad | friends | he | she | you | daughter | son | baby | boys | girls
