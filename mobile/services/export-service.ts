@@ -1,6 +1,5 @@
 import {
   type ExportCollection,
-  type ExportCursor,
   type ExportPeriod,
   type ExportRecords,
   decryptRecord,
@@ -34,9 +33,9 @@ export async function fetchExportRecords(
 
   async function fetchCollection(collection: ExportCollection): Promise<[string, object[]]> {
     const records: object[] = [];
-    let cursor: ExportCursor | null = null;
+    let cursor: string | null = null;
     do {
-      const page: { records: object[]; nextCursor: ExportCursor | null } = await call(
+      const page: { records: object[]; nextCursor: string | null } = await call(
         listExportRecordsContract,
         { collection, period, cursor }
       );

@@ -49,6 +49,7 @@ export function createExportStore(context: PatientContext): ExportStore {
     source: { collections: readonly ExportCollection[]; period: ExportPeriod | null },
     createContent: (records: ExportRecords) => string
   ): Promise<void> {
+    if (store.getState().progress) return;
     controller = new AbortController();
     const { signal } = controller;
     const onProgress = (progress: ExportProgress): void => store.setState({ progress });

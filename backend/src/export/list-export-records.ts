@@ -1,13 +1,14 @@
+import { AppError } from '@seaglass/domain/core';
 import {
   type ExportCollection,
   type ExportPeriod,
   getPeriodTimestamps,
   listExportRecordsContract,
 } from '@seaglass/domain/export';
-import { FieldPath, type Query } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Query } from 'firebase-admin/firestore';
 
 import { createPatientDataQuery } from '../account/patient-data-query';
-import { defineCallable } from '../core';
+import { type BackendContext, defineCallable } from '../core';
 
 /** A page of the longest journal entries is 6 MB, which is below the limit on a reply. */
 export const EXPORT_PAGE_SIZE = 300;
@@ -44,6 +45,22 @@ function filterByPeriod(
   return sortedQuery.where(dateField, '>=', startAt).where(dateField, '<', endAt);
 }
 
+async function readCursor(
+  { firestore }: BackendContext,
+  patientId: string,
+  collection: ExportCollection,
+  path: string
+): Promise<DocumentSnapshot> {
+  const snapshot = await firestore.doc(path).get();
+  if (snapshot.ref.parent.id !== collection || snapshot.get('patientId') !== patientId) {
+    throw new AppError('invalid_input', "cursor must name one of the caller's documents", {
+      field: 'cursor',
+      userMessage: 'Something changed while we gathered it. Please try again.',
+    });
+  }
+  return snapshot;
+}
+
 export const listExportRecords = defineCallable(
   listExportRecordsContract,
   async (context, { caller, input: { collection, period, cursor } }) => {
@@ -53,19 +70,12 @@ export const listExportRecords = defineCallable(
     let query = createPatientDataQuery(context, caller.id, collection);
     if (fields) query = query.select(...fields);
     if (period && dateField) query = filterByPeriod(query, dateField, period, caller.timezone);
-    query = query.orderBy(FieldPath.documentId());
-    if (cursor) {
-      const dateValues = dateField ? [cursor.dateValue] : [];
-      query = query.startAfter(...dateValues, context.firestore.doc(cursor.path));
-    }
+    if (cursor) query = query.startAfter(await readCursor(context, caller.id, collection, cursor));
 
     const { docs } = await query.limit(EXPORT_PAGE_SIZE).get();
-    const lastDocument = docs[EXPORT_PAGE_SIZE - 1];
     return {
       records: docs.map((document) => document.data()),
-      nextCursor: lastDocument
-        ? { path: lastDocument.ref.path, dateValue: dateField ? lastDocument.get(dateField) : null }
-        : null,
+      nextCursor: docs[EXPORT_PAGE_SIZE - 1]?.ref.path ?? null,
     };
   }
 );

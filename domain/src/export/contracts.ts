@@ -4,12 +4,10 @@ import { defineContract } from '../core';
 import { exportPeriodSchema } from './period';
 import { EXPORT_COLLECTIONS } from './records';
 
-/** The position after the last document of a page. */
-const exportCursorSchema = z.object({
-  path: z.string().max(1000),
-  dateValue: z.union([z.string().max(10), z.number()]).nullable(),
-});
-export type ExportCursor = z.infer<typeof exportCursorSchema>;
+/** The path of the last document of a page. Firestore reserves ids that start with `.` or `__`. */
+const exportCursorSchema = z
+  .string()
+  .regex(/^(?!.*(^|\/)(\.|__))\w{1,40}\/[^/]{1,300}(\/\w{1,40}\/[^/]{1,300})?$/);
 
 export const listExportRecordsContract = defineContract({
   name: 'listExportRecords',

@@ -1,0 +1,1 @@
+export { ConsentHistoryScreen as default } from '@/components/settings/ConsentHistoryScreen';
