@@ -29,6 +29,7 @@ test('shares sleep with the expert until consent is withdrawn', async ({
   await expect(portalPage.getByText('Health data is not shared')).toBeVisible();
   await expect(sleepChart).toBeHidden();
 
+  await patientPage.getByRole('checkbox').click();
   await patientPage.getByRole('button', { name: 'Delete health data' }).click();
   await expect(patientPage.getByText('Health data deleted')).toBeVisible();
   expect((await samples.get()).size).toBe(0);

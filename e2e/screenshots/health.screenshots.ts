@@ -38,14 +38,17 @@ test('linking, charts and withdrawal', async ({ backend, patientPage: page, port
   const patient = await backend.addPatient({ expert });
   await storeMoods(backend, patient, 16);
   await openHealthLink(page, patient, 'granted');
-  await captureFrom(page, 'Health link', 'health-consent');
+  await page.getByRole('button', { name: /^I agree/ }).waitFor();
+  await captureScreen(page, 'health-consent');
   await page.getByRole('button', { name: /^I agree/ }).click();
-  await captureFrom(page, 'Choose what to share below', 'health-off');
+  await page.getByText('Choose what to share below').waitFor();
+  await captureScreen(page, 'health-off');
   for (const name of Object.values(HEALTH_METRIC_LABELS)) {
     await page.getByRole('switch', { name }).click();
   }
   await page.getByText('Waiting to sync').last().waitFor({ state: 'hidden' });
-  await captureFrom(page, 'When to sync', 'health-linked');
+  await page.getByRole('button', { name: 'Sync now' }).click();
+  await captureScreen(page, 'health-linked');
 
   await signIn(portalPage, expert.email);
   await portalPage.goto(`/expert/patients/${patient.id}`);
@@ -93,5 +96,6 @@ test('states without data', async ({ backend, patientPage: page }) => {
     await captureFrom(page, text, name);
   }
   await goOffline(page);
-  await captureFrom(page, 'Nothing synced yet', 'health-offline');
+  await page.getByRole('button', { name: 'Sync now' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'health-offline');
 });

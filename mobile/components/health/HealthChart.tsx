@@ -16,8 +16,8 @@ import {
 } from './health-chart-layout';
 import { METRIC_STYLES } from './metric-styles';
 
-const MAX_BAR_WIDTH = 16;
-const TICK_LABEL_X = 11;
+const MAX_BAR_WIDTH = 14;
+const TICK_LABEL_X = 9;
 
 interface MarksProps {
   dates: readonly string[];

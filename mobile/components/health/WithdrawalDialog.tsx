@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { Checkbox } from '@/components/ui/Checkbox';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useToast } from '@/components/ui/Toast';
 import { useAction } from '@/hooks/use-action';
@@ -31,6 +32,8 @@ interface WithdrawalDialogProps {
 export function WithdrawalDialog({ step, onStepChange }: WithdrawalDialogProps): ReactNode {
   const { health } = usePatientStores();
   const showToast = useToast();
+  // The deletion's button replaces the withdrawal's, so a second tap must not be enough.
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
   const confirmation = useAction(async () => {
     if (step === 'withdraw') {
       await health.withdrawConsent();
@@ -46,6 +49,7 @@ export function WithdrawalDialog({ step, onStepChange }: WithdrawalDialogProps):
       {...STEP_TEXTS[step]}
       isOpen
       isDestructive
+      isConfirmDisabled={step === 'delete' && !isAcknowledged}
       isLoading={confirmation.isPending}
       error={
         errorMessage && step === 'withdraw'
@@ -53,7 +57,14 @@ export function WithdrawalDialog({ step, onStepChange }: WithdrawalDialogProps):
           : errorMessage
       }
       onConfirm={confirmation.run}
-      onCancel={() => onStepChange(null)}
-    />
+      onCancel={() => onStepChange(null)}>
+      {step === 'delete' && (
+        <Checkbox
+          label="I know this can't be undone"
+          value={isAcknowledged}
+          onChange={setIsAcknowledged}
+        />
+      )}
+    </ConfirmDialog>
   );
 }

@@ -14,7 +14,7 @@ const PLOT_TOP = 8;
 const TICK_STEPS: Record<HealthMetric, number> = {
   steps: 1000,
   sleep_minutes: 60,
-  heart_rate: 10,
+  heart_rate: 20,
   active_energy: 50,
   exercise_minutes: 10,
 };

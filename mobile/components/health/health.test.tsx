@@ -122,12 +122,31 @@ describe('syncing', () => {
     expect(phone.server.setDocument).not.toHaveBeenCalled();
   });
 
+  it('reads nothing when iOS renders the app in the background', async () => {
+    const { phone, restartApp } = await renderWithSteps();
+    const { currentState } = AppState;
+    phone.healthSource.read.mockClear();
+    AppState.currentState = 'background';
+    await restartApp('/health');
+    AppState.currentState = currentState;
+    expect(phone.healthSource.read).not.toHaveBeenCalled();
+  });
+
   it('adds only the new day when the app comes to the front', async () => {
     const { phone } = await renderWithSteps();
     phone.server.setDocument.mockClear();
     phone.clock.advanceTime(DAY_MS);
     await bringToFront();
     expect(phone.server.setDocument).toHaveBeenCalledTimes(1);
+  });
+
+  it('replaces and removes recent days that changed on the phone', async () => {
+    const { phone } = await renderWithSteps();
+    const now = phone.clock.getCurrentTime();
+    phone.healthSource.read.mockResolvedValue([{ startAt: now, endAt: now, value: 42 }]);
+    await pressControl('Sync now');
+    expect(phone.listSamples()).toHaveLength(22);
+    expect(phone.listSamples().at(-1).value).toBe(42);
   });
 
   it('keeps the stored samples when a later read is empty', async () => {
@@ -240,8 +259,16 @@ describe('withdrawing consent', () => {
   it('offers to delete the samples', async () => {
     const { phone } = await renderWithSteps();
     await withdrawConsent();
+    await pressControl("I know this can't be undone", 'checkbox');
     await pressControl('Delete health data');
     expect(phone.listSamples()).toEqual([]);
+  });
+
+  it('deletes nothing on a second tap in the same spot', async () => {
+    const { phone } = await renderWithSteps();
+    await withdrawConsent();
+    await pressControl('Delete health data');
+    expect(phone.listSamples()).toHaveLength(28);
   });
 
   it('still offers the deletion after the samples were kept', async () => {
