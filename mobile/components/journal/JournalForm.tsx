@@ -8,6 +8,7 @@ import { useGoBack } from '@/components/layout/use-go-back';
 import { Banner } from '@/components/ui/Banner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SubmitButton } from '@/components/ui/SubmitButton';
+import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
 import { useLocalTime } from '@/hooks/use-local-time';
 import { usePatientStores } from '@/hooks/use-patient';
@@ -29,6 +30,7 @@ export function JournalForm({ base }: { base: EditedEntry | null }): ReactNode {
   const goBack = useGoBack();
   const text = useWatch({ control: form.control, name: 'text' });
   const hasChanges = text.trim() !== (base?.text ?? '');
+  const excessLength = text.trim().length - JOURNAL_BODY_MAX_LENGTH;
 
   function startWithPrompt(prompt: string): void {
     form.setValue('text', `${prompt}\n\n`, { shouldValidate: true });
@@ -49,7 +51,17 @@ export function JournalForm({ base }: { base: EditedEntry | null }): ReactNode {
   return (
     <PatientScreen
       title={base ? formatDateTime(base.createdAt) : 'New entry'}
-      footer={<SubmitButton label="Save entry" submission={submission} />}>
+      footer={
+        <>
+          {/* On a phone the field grows with its text, so its own error can be far off screen. */}
+          {excessLength > 0 && (
+            <Text variant="label" tone="muted" className="text-center">
+              {`${excessLength.toLocaleString('en-US')} over the limit. Your draft is kept.`}
+            </Text>
+          )}
+          <SubmitButton label="Save entry" submission={submission} />
+        </>
+      }>
       {base && isConflictCopy(base) && (
         <Banner message="This entry was changed on two phones, so we kept both versions. You can delete the one you don't need." />
       )}
@@ -62,7 +74,7 @@ export function JournalForm({ base }: { base: EditedEntry | null }): ReactNode {
         multiline
         minHeight={height * FIELD_HEIGHT_RATIO}
         characterLimit={JOURNAL_BODY_MAX_LENGTH}
-        visibility="Nobody else reads or monitors this"
+        visibility="Private, not monitored"
         isPrivate
         hint={hasChanges ? 'Your draft stays on this phone until you save it.' : undefined}
       />

@@ -30,7 +30,7 @@ export function JournalListFooter(props: JournalListFooterProps): ReactNode {
       <EmptyState
         illustration="journal"
         title="A place to let it out"
-        message="Write a line or a page, whenever you need to."
+        message="A line or a page, whenever you need."
       />
     );
   }

@@ -1,5 +1,9 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { type JournalInput, journalInputSchema } from '@seaglass/domain/journal';
+import {
+  JOURNAL_BODY_MAX_LENGTH,
+  type JournalInput,
+  journalInputSchema,
+} from '@seaglass/domain/journal';
 import { useEffect } from 'react';
 import { type UseFormReturn, useForm } from 'react-hook-form';
 
@@ -28,7 +32,6 @@ export function useJournalForm(base: EditedEntry | null): JournalFormState {
   const form = useForm<JournalInput, unknown, JournalInput>({
     resolver: standardSchemaResolver(journalInputSchema),
     defaultValues: { text: storedDraft?.text ?? savedText },
-    mode: 'onChange',
   });
 
   useEffect(() => {
@@ -37,6 +40,8 @@ export function useJournalForm(base: EditedEntry | null): JournalFormState {
       formState: { values: true },
       callback({ values: { text } }) {
         if (text === lastText) return;
+        // The length is checked while typing, but an empty field is an error only on Save.
+        if (Math.max(text.length, lastText.length) > JOURNAL_BODY_MAX_LENGTH) void form.trigger();
         lastText = text;
         if (text.trim() === savedText) void discardDraft();
         else saveDraft({ kind: 'journal', text, base });
