@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { HealthSyncEffects } from '@/components/health/HealthSyncEffects';
+import { OngoingCallBar } from '@/components/call/OngoingCallBar';
 import { ReminderEffects } from '@/components/reminder/ReminderEffects';
 import { NotificationOverlay } from '@/components/notification/NotificationOverlay';
 
@@ -9,6 +10,7 @@ export function MainLayout(): ReactNode {
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
+      <OngoingCallBar />
       <ReminderEffects />
       <HealthSyncEffects />
       <NotificationOverlay />
