@@ -34,4 +34,16 @@ describe('forEachDocument', () => {
     await expect(run).rejects.toThrow('Failed to process 1 documents');
     expect(visited).toHaveLength(119);
   });
+
+  it("logs a failure by its top-level document, because a flag's id names a result", async () => {
+    const logError = jest.spyOn(logger, 'error').mockImplementation(() => {});
+    await backend.write('patients/sam/riskFlags/response_phq9_item9', {});
+    const error = new Error('Bad record');
+    const query = backend.context.firestore.collectionGroup('riskFlags');
+    await expect(forEachDocument(query, () => Promise.reject(error))).rejects.toThrow();
+    expect(logError).toHaveBeenLastCalledWith(
+      'Failed to process a document of patients/sam',
+      error
+    );
+  });
 });
