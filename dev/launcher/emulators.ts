@@ -81,17 +81,23 @@ export async function startEmulators(stack: Stack, extraArgs: string[]): Promise
   await waitUntilAnswering(`${urls.functions}/runScheduledJobs?name=none`, { method: 'POST' });
 }
 
-/** Triggers are off meanwhile, so that 90 days of history raise no alerts. */
-export async function seedEmulators(stack: Stack): Promise<void> {
+export async function runWithoutTriggers<Result>(action: () => Promise<Result>): Promise<Result> {
   await fetch(`${urls.hub}/functions/disableBackgroundTriggers`, { method: 'PUT' });
   try {
-    await runCommand({
+    return await action();
+  } finally {
+    await fetch(`${urls.hub}/functions/enableBackgroundTriggers`, { method: 'PUT' });
+  }
+}
+
+/** Triggers are off meanwhile, so that 90 days of history raise no alerts. */
+export function seedEmulators(stack: Stack): Promise<void> {
+  return runWithoutTriggers(() =>
+    runCommand({
       name: 'The seed',
       executable: process.execPath,
       args: ['--import=tsx', 'dev/launcher/run-seed.ts'],
       env: { ...emulatorEnvironment, SEAGLASS_CLOCK_FILE: stack.clockFile },
-    });
-  } finally {
-    await fetch(`${urls.hub}/functions/enableBackgroundTriggers`, { method: 'PUT' });
-  }
+    })
+  );
 }
