@@ -1,8 +1,9 @@
 import { getAppointmentPath, getSignalingMessagesPath } from '@seaglass/domain/core';
 
-import { expect, expectAccessible, goOffline, goOnline, signIn, test } from './support';
+import { expect, expectAccessible, signIn, test } from './support';
 import {
   addOpenAppointment,
+  emulateNetwork,
   expectMediaInBothDirections,
   expectRising,
   getInboundMedia,
@@ -51,6 +52,7 @@ test('a real call between the phone app and the portal', async ({
     patientPage.goto(`/call/${appointment.id}?calls=real`),
     portalPage.goto(`/expert/call/${appointment.id}?calls=real`),
   ]);
+  const setPatientOnline = await emulateNetwork(patientPage);
 
   await test.step('audio and video flow in both directions', async () => {
     await getButton(portalPage, 'Join call').click();
@@ -71,12 +73,12 @@ test('a real call between the phone app and the portal', async ({
   });
 
   await test.step('E23: the call resumes after 10 seconds without a network', async () => {
-    await goOffline(patientPage);
+    await setPatientOnline(false);
     await Promise.all([
       patientPage.waitForTimeout(OUTAGE_MS),
       ...pages.map((page) => expect(page.getByText('Reconnecting…')).toBeVisible()),
     ]);
-    await goOnline(patientPage);
+    await setPatientOnline(true);
     for (const page of pages) await expect(page.getByText('Reconnecting…')).toBeHidden();
     await expectMediaInBothDirections(pages);
     expect(await getStatus()).toBe('in_progress');

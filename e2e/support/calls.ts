@@ -71,3 +71,24 @@ export async function expectMediaInBothDirections(pages: Page[]): Promise<void> 
     pages.flatMap((page) => [expectRising(page, 'audioBytes'), expectRising(page, 'videoBytes')])
   );
 }
+
+/**
+ * Returns a switch that cuts the page's HTTP traffic and its media packets. `goOffline` spares the
+ * packets, because Chromium shapes only sockets that were opened under network emulation.
+ */
+export async function emulateNetwork(page: Page): Promise<(isOnline: boolean) => Promise<void>> {
+  const session = await page.context().newCDPSession(page);
+  async function setOnline(isOnline: boolean): Promise<void> {
+    await session.send('Network.emulateNetworkConditions', {
+      offline: !isOnline,
+      packetLoss: isOnline ? 0 : 100,
+      // With no condition at all, the emulation would be off.
+      latency: 1,
+      downloadThroughput: -1,
+      uploadThroughput: -1,
+    });
+  }
+  await session.send('Network.enable');
+  await setOnline(true);
+  return setOnline;
+}

@@ -1,4 +1,3 @@
-import { getJoinedAt, getOtherParticipant } from '@seaglass/domain/appointment';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import type { DeviceStatus } from '@/stores/call/call-state';
 
-import { getPeerShortName } from './call-copy';
+import { getPeerShortName, hasPeerJoined } from './call-copy';
 import type { CallProps } from './call-props';
 import { CallControls } from './CallControls';
 import { DeviceHelp } from './DeviceHelp';
@@ -31,13 +30,15 @@ function DeviceBadge(props: { name: string; status: DeviceStatus; isOn: boolean 
 
 /** The camera and microphone check. Nothing leaves the device before Join. */
 export function CallLobby(props: CallProps): ReactNode {
-  const { call, state, appointment, viewer } = props;
+  const { call, state, appointment } = props;
   const { formatTimeRange } = useAppointmentTime();
   const name = getPeerShortName(props);
-  const hasPeerJoined = getJoinedAt(appointment, getOtherParticipant(viewer)) !== null;
 
   useEffect(() => {
-    call.devices.open();
+    if (!state.areDevicesOpen) call.devices.open();
+  }, [call, state.areDevicesOpen]);
+
+  useEffect(() => {
     return () => {
       // The visit was cancelled or its time passed while the devices were open.
       if (call.store.getState().status === 'lobby') call.exit('lobby');
@@ -59,7 +60,7 @@ export function CallLobby(props: CallProps): ReactNode {
         <DeviceBadge name="Camera" status={state.camera} isOn={state.isCameraOn} />
       </View>
       <Text variant="label" tone="muted" className="text-center">
-        {`${formatTimeRange(appointment)} with ${name}${hasPeerJoined ? ', who has joined' : ''}.\n`}
+        {`${formatTimeRange(appointment)} with ${name}${hasPeerJoined(props) ? ', who has joined' : ''}.\n`}
         Seaglass does not record calls.
       </Text>
     </View>

@@ -1,4 +1,9 @@
-import type { Appointment, Participant } from '@seaglass/domain/appointment';
+import {
+  type Appointment,
+  type Participant,
+  getJoinedAt,
+  getOtherParticipant,
+} from '@seaglass/domain/appointment';
 import { getShortName } from '@seaglass/domain/user';
 
 import type { CallProps } from './call-props';
@@ -15,6 +20,10 @@ export function getPeerShortName(viewpoint: Viewpoint): string {
   return getShortName(getPeerName(viewpoint));
 }
 
+export function hasPeerJoined({ appointment, viewer }: Viewpoint): boolean {
+  return getJoinedAt(appointment, getOtherParticipant(viewer)) !== null;
+}
+
 /** What the stage says while it has no remote video to show. */
 export function describeStage(props: CallProps): { title: string; message: string | null } {
   const { status, hasConnected } = props.state;
@@ -23,7 +32,14 @@ export function describeStage(props: CallProps): { title: string; message: strin
   if (status !== 'waiting') {
     return { title: name, message: status === 'connected' ? 'Camera is off' : null };
   }
-  return hasConnected
-    ? { title: `${name} left the call`, message: 'You can wait here in case they come back.' }
-    : { title: `Waiting for ${name}`, message: "We've let them know that you're here." };
+  if (hasConnected) {
+    return { title: `${name} left the call`, message: 'You can wait here in case they come back.' };
+  }
+  return {
+    title: `Waiting for ${name}`,
+    // The server notifies the other side of a first join only.
+    message: hasPeerJoined(props)
+      ? 'The call starts as soon as you are both here.'
+      : "We've let them know that you're here.",
+  };
 }

@@ -19,7 +19,6 @@ export interface CallDevices {
 }
 
 export function createCallDevices(store: StoreApi<CallState>, provider: CallProvider): CallDevices {
-  let isOpen = false;
   let isScreenVisible = true;
   let openFacing: CameraFacing | null = null;
   let closeCount = 0;
@@ -44,7 +43,7 @@ export function createCallDevices(store: StoreApi<CallState>, provider: CallProv
 
   function enqueueRequest(sync: () => Promise<Partial<CallState>>): void {
     pendingRequests = pendingRequests.then(async () => {
-      if (!isOpen) return;
+      if (!store.getState().areDevicesOpen) return;
       const closeCountAtStart = closeCount;
       const changes = await sync();
       if (closeCount === closeCountAtStart) store.setState(changes);
@@ -58,15 +57,19 @@ export function createCallDevices(store: StoreApi<CallState>, provider: CallProv
 
   return {
     open() {
-      isOpen = true;
+      store.setState({ areDevicesOpen: true });
       enqueueRequest(syncMicrophone);
       enqueueRequest(syncCamera);
     },
     markClosed() {
-      isOpen = false;
       openFacing = null;
       closeCount += 1;
-      store.setState({ microphone: 'checking', camera: 'checking', isSpeakerOn: true });
+      store.setState({
+        areDevicesOpen: false,
+        microphone: 'checking',
+        camera: 'checking',
+        isSpeakerOn: true,
+      });
     },
     handleLoss(device) {
       if (device === 'camera') return updateCamera({ camera: 'unavailable', isCameraOn: false });

@@ -15,6 +15,7 @@ export interface CallState {
   hasConnected: boolean;
   /** Why the last attempt to join or to end failed, in the user's words. */
   errorMessage: string | null;
+  areDevicesOpen: boolean;
   microphone: DeviceStatus;
   camera: DeviceStatus;
   isMuted: boolean;
@@ -31,6 +32,7 @@ export const INITIAL_CALL_STATE: CallState = {
   status: 'lobby',
   hasConnected: false,
   errorMessage: null,
+  areDevicesOpen: false,
   microphone: 'checking',
   camera: 'checking',
   isMuted: false,
