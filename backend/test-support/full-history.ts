@@ -17,6 +17,7 @@ import { PATIENT_DETAILS } from './admin-scenario';
 import { START_AT } from './appointment-scenario';
 import { clientDocuments } from './client-documents';
 import { createTriggerRunner } from './database-scan';
+import { requestSignInCode } from './request-sign-in-code';
 
 export const JOURNAL_TEXT = 'Only for my journal 今天 🙂';
 export const CHAT_TEXT = 'Only for the companion';
@@ -47,7 +48,7 @@ export async function createFullHistory(backend) {
       ...PATIENT_DETAILS,
       expertId: expert.id,
     });
-    await call('requestCode', null, { email, inviteCode: invitation.code });
+    await requestSignInCode(backend, { email, inviteCode: invitation.code });
     const code = getLastCode(context, email);
     await call('verifyCode', null, { email, code, clientType: 'phone', installationId: 'phone' });
     // The phone's exchange of the custom token creates this user.
@@ -140,7 +141,7 @@ export async function createFullHistory(backend) {
   await call('joinAppointment', expert, { appointmentId: 'call' });
   const offer = { ...clientDocuments.signalingMessages, patientId, senderId: patientId };
   await backend.write(`${getSignalingMessagesPath('call')}/${offer.id}`, offer);
-  await call('requestCode', null, { email: CHANGED_EMAIL });
+  await requestSignInCode(backend, { email: CHANGED_EMAIL });
 
   return { patient, expert, admin, dataKey, call, runTriggers };
 }

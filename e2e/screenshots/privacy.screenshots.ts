@@ -16,6 +16,9 @@ import {
 } from '../support';
 import { openSettingsPage, pressButton, setAppVisibility } from '../support/settings-steps';
 
+const hideDevelopmentOverlay = (page) =>
+  page.addStyleTag({ content: 'body > :not(#root) { display: none !important }' });
+
 test('settings, consent, access log and e-mail change', async ({ backend, patientPage: page }) => {
   const expert = await backend.addExpert();
   const patient = await backend.addPatient({ expert });
@@ -32,8 +35,12 @@ test('settings, consent, access log and e-mail change', async ({ backend, patien
   });
   await signIn(page, patient.email);
 
+  await expect(page.getByRole('tab', { name: 'You' })).toBeVisible();
+  await goOffline(page);
   await openSettingsPage(page, 'Who opened my record');
-  await expect(page.getByText('Nobody has opened it')).toBeVisible();
+  await captureScreen(page, 'privacy/access-log-offline');
+  await goOnline(page);
+  await expect(page.getByText('Nothing here yet')).toBeVisible();
   await captureScreen(page, 'privacy/access-log-empty');
   const entries = [1, 3, 26, 200].map((ageHours, index) => ({
     id: `${patient.id}_${index}`,
@@ -79,6 +86,12 @@ test('app lock, deletion and the error screen', async ({ backend, patientPage: p
   page.once('dialog', (dialog) => dialog.accept());
   await page.getByRole('switch', { name: 'Lock Seaglass' }).click();
   await captureScreen(page, 'privacy/app-lock');
+  await setAppVisibility(page, 'hidden');
+  await setAppVisibility(page, 'visible');
+  await expect(page.getByText('Seaglass is locked')).toBeVisible();
+  await expectAccessible(page);
+  page.once('dialog', (dialog) => dialog.accept());
+  await pressButton(page, 'Unlock');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Delete account');
@@ -90,7 +103,6 @@ test('app lock, deletion and the error screen', async ({ backend, patientPage: p
   await captureScreen(page, 'privacy/switcher-overlay');
   await setAppVisibility(page, 'visible');
   await captureScreen(page, 'privacy/locked');
-  await expectAccessible(page);
   await pressButton(page, 'Crisis help');
   await captureScreen(page, 'privacy/locked-crisis');
   await pressButton(page, 'Close');
@@ -101,8 +113,20 @@ test('app lock, deletion and the error screen', async ({ backend, patientPage: p
   // A patient document without its map of names makes the screen throw.
   await backend.context.firestore.doc(`patients/${patient.id}`).update({ expertNames: null });
   await expect(page.getByText('Something went wrong')).toBeVisible();
-  await page.addStyleTag({ content: 'body > :not(#root) { display: none !important }' });
+  await hideDevelopmentOverlay(page);
   await captureScreen(page, 'privacy/crash');
+  await backend.context.firestore.doc(`patients/${patient.id}`).update({ expertNames: {} });
+});
+
+test("the portal's error page", async ({ backend, portalPage: page }) => {
+  const expert = await backend.addExpert();
+  await signIn(page, expert.email);
+  await expect(page.getByRole('link', { name: /^Notifications/ })).toBeVisible();
+  await backend.context.firestore.doc(`users/${expert.id}`).update({ displayName: null });
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await hideDevelopmentOverlay(page);
+  await captureScreen(page, 'privacy/portal-crash');
+  await backend.setDocuments({ [`users/${expert.id}`]: expert });
 });
 
 test('export, and the PDF of the seeded patient', async ({
@@ -120,7 +144,7 @@ test('export, and the PDF of the seeded patient', async ({
   await printPage.setContent(await readFile(await (await download).path(), 'utf8'));
   await printPage.pdf({ path: path.join(rootDirectory, 'screenshots/privacy/export.pdf') });
 
-  await page.getByRole('radio', { name: 'Choose dates' }).click();
+  await page.getByRole('radio', { name: 'Other' }).click();
   await captureScreen(page, 'privacy/export-dates');
   const heldRequests = [];
   await page.route('**/listExportRecords', (route) => heldRequests.push(route));

@@ -1,3 +1,4 @@
+export * from './chart-intervals';
 export * from './contracts';
 export * from './decrypt-records';
 export * from './period';

@@ -34,6 +34,7 @@ export function AppLockGate({ appLock, children }: AppLockGateProps): ReactNode 
       <View className="flex-1" collapsable={false} aria-hidden={isCovered}>
         <IsCoveredContext value={isCovered}>{children}</IsCoveredContext>
       </View>
+      {/* The crisis sheet's window is the one that opens above every other sheet. */}
       {isCovered && (
         <CrisisWindow label="Seaglass" onClose={BackHandler.exitApp}>
           {isLocked ? (

@@ -13,7 +13,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { RowContent } from '@/components/ui/RowContent';
 import { useLocalTime } from '@/hooks/use-local-time';
 
-import { PeriodFields } from './PeriodFields';
+import { DEFAULT_DAY_COUNT, PeriodFields } from './PeriodFields';
 
 interface PdfExportCardProps {
   isDisabled: boolean;
@@ -22,7 +22,7 @@ interface PdfExportCardProps {
 
 export function PdfExportCard({ isDisabled, onExport }: PdfExportCardProps): ReactNode {
   const { today } = useLocalTime();
-  const [period, setPeriod] = useState(getRecentPeriod(today, 30));
+  const [period, setPeriod] = useState(getRecentPeriod(today, DEFAULT_DAY_COUNT));
   const [includesJournal, setIncludesJournal] = useState(false);
   const [includesChat, setIncludesChat] = useState(false);
   const periodError = exportPeriodSchema.safeParse(period).error?.issues[0]?.message;

@@ -3,16 +3,17 @@ import { formatDate } from '@seaglass/domain/time';
 import { type ReactNode, useState } from 'react';
 
 import { PickerSheet } from '@/components/picker/PickerSheet';
-import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FieldButton } from '@/components/ui/FieldButton';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useLocalTime } from '@/hooks/use-local-time';
 
-const PRESETS = [
-  { label: '30 days', dayCount: 30 },
-  { label: '90 days', dayCount: 90 },
-  { label: '1 year', dayCount: 365 },
-];
+export const DEFAULT_DAY_COUNT = 30;
+const PERIOD_OPTIONS = [
+  { value: DEFAULT_DAY_COUNT, label: '30 days' },
+  { value: 90, label: '90 days' },
+  { value: 365, label: '1 year' },
+  { value: 'custom', label: 'Other' },
+] as const;
 const FIELD_LABELS = { startDate: 'First day', endDate: 'Last day' };
 
 interface PeriodFieldsProps {
@@ -23,35 +24,21 @@ interface PeriodFieldsProps {
 
 export function PeriodFields({ period, error, onChange }: PeriodFieldsProps): ReactNode {
   const { today } = useLocalTime();
-  const [isCustom, setIsCustom] = useState(false);
+  const [selection, setSelection] = useState<number | 'custom'>(DEFAULT_DAY_COUNT);
   const [openField, setOpenField] = useState<keyof ExportPeriod | null>(null);
 
   return (
     <>
-      <ChipGroup label="Period" role="radiogroup">
-        {PRESETS.map(({ label, dayCount }) => {
-          const preset = getRecentPeriod(today, dayCount);
-          return (
-            <Chip
-              key={label}
-              role="radio"
-              label={label}
-              isSelected={!isCustom && period.startDate === preset.startDate}
-              onPress={() => {
-                setIsCustom(false);
-                onChange(preset);
-              }}
-            />
-          );
-        })}
-        <Chip
-          role="radio"
-          label="Choose dates"
-          isSelected={isCustom}
-          onPress={() => setIsCustom(true)}
-        />
-      </ChipGroup>
-      {isCustom &&
+      <SegmentedControl<number | 'custom'>
+        label="Period"
+        options={PERIOD_OPTIONS}
+        value={selection}
+        onChange={(value) => {
+          setSelection(value);
+          if (value !== 'custom') onChange(getRecentPeriod(today, value));
+        }}
+      />
+      {selection === 'custom' &&
         (['startDate', 'endDate'] as const).map((field) => (
           <FieldButton
             key={field}

@@ -52,7 +52,7 @@ export function AccessLogScreen(): ReactNode {
           items.length === 0 ? (
             <EmptyState
               illustration="safety"
-              title="Nobody has opened it"
+              title="Nothing here yet"
               message="When clinic staff open or change your record, you'll see it here."
               action={{
                 label: 'Who can see what',
@@ -62,8 +62,8 @@ export function AccessLogScreen(): ReactNode {
           ) : (
             <>
               <Text tone="muted">
-                Each time staff opened or changed your record. They can never open your Vent Zone or
-                companion chat.
+                Each time staff opened or changed your record. Seaglass never shows them your Vent
+                Zone or companion chat.
               </Text>
               <EntriesByDay entries={items} />
               {hasMore && (

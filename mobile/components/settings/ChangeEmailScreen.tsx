@@ -44,7 +44,7 @@ export function ChangeEmailScreen(): ReactNode {
       {pendingEmail === null ? (
         <Card>
           <Text tone="muted">
-            You sign in with <Text weight="bold">{patient.email}</Text>. That stays so until you
+            You sign in with <Text weight="bold">{patient.email}</Text>. Nothing changes until you
             enter the code we send to your new address.
           </Text>
           <FormTextField

@@ -22,16 +22,16 @@ interface ConsentRowProps {
 }
 
 function ConsentRow({ title, consent, onPress }: ConsentRowProps): ReactNode {
-  const { formatDateTime } = useLocalTime();
+  const { formatDay } = useLocalTime();
   const { acceptedAt, withdrawnAt } = consent;
-  const acceptance = `Accepted: ${formatDateTime(acceptedAt)}`;
+  const acceptance = `Accepted: ${formatDay(acceptedAt)}`;
   const isActive = withdrawnAt === null;
   return (
     <ListRow
       icon={isActive ? 'checkmark-circle-outline' : 'remove-circle-outline'}
       tone={isActive ? 'success' : 'neutral'}
       title={title}
-      subtitle={isActive ? acceptance : `${acceptance}\nWithdrawn: ${formatDateTime(withdrawnAt)}`}
+      subtitle={isActive ? acceptance : `${acceptance}\nWithdrawn: ${formatDay(withdrawnAt)}`}
       onPress={onPress}
     />
   );

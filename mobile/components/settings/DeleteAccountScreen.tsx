@@ -64,14 +64,12 @@ export function DeleteAccountScreen(): ReactNode {
           title="Your data is erased for good"
           subtitle="Moods, messages, Vent Zone, safety plan and all the rest, within 30 days."
         />
-        {expertName && (
-          <ListRow
-            icon="person-outline"
-            tone="info"
-            title={`${expertName} is told`}
-            subtitle="If an alert about you is still open, they also get it and your contact details."
-          />
-        )}
+        <ListRow
+          icon="person-outline"
+          tone="info"
+          title={expertName ? `${expertName} is told` : 'Your clinic will see that you left'}
+          subtitle="If an alert about you is still open, they get a notice with your contact details."
+        />
         <ListRow
           icon="heart-outline"
           tone="primary"

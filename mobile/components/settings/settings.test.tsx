@@ -101,6 +101,16 @@ describe('app lock', () => {
     expect(screen.getByText('Sign out of Seaglass?')).toBeOnTheScreen();
   });
 
+  it('presents a sheet that opens during the lock only after the unlock', async () => {
+    await renderWithLock('/settings');
+    const { onPress } = screen.UNSAFE_getByProps({ title: 'Sign out' }).props;
+    await leaveAndReturn();
+    await act(async () => onPress());
+    expect(screen.queryByText('Sign out of Seaglass?', { includeHiddenElements: true })).toBeNull();
+    await unlockApp();
+    expect(screen.getByText('Sign out of Seaglass?')).toBeOnTheScreen();
+  });
+
   it('offers only the call and the text in Crisis help', async () => {
     await renderWithLock('/settings');
     await leaveAndReturn();
@@ -237,9 +247,7 @@ describe('account', () => {
       record
     );
     await renderScreen('/settings/consent', phone);
-    expect(
-      await screen.findByText(/Accepted: 4 Jan at 10:00\sWithdrawn: Today at 9:41/)
-    ).toBeOnTheScreen();
+    expect(await screen.findByText(/Accepted: 4 Jan\sWithdrawn: Today/)).toBeOnTheScreen();
   });
 });
 

@@ -1,11 +1,17 @@
 import { calculateMean } from '@seaglass/domain/core';
-import { HEALTH_METRICS, HEALTH_METRIC_LABELS, formatHealthValue } from '@seaglass/domain/health';
+import { getIntervalDayCount } from '@seaglass/domain/export';
+import {
+  HEALTH_METRICS,
+  HEALTH_METRIC_LABELS,
+  formatHealthValue,
+  isCompleteSample,
+} from '@seaglass/domain/health';
 import { type Html, html } from '@seaglass/domain/html';
 import { getMoodLabel, listDailyMoods } from '@seaglass/domain/mood';
 import { QUESTIONNAIRES, QUESTIONNAIRE_TYPES } from '@seaglass/domain/questionnaire';
 import { getLocalDate } from '@seaglass/domain/time';
 
-import { MOOD_LEVELS, getMoodColor } from '@/constants/mood-scale';
+import { MOOD_LEVELS } from '@/constants/mood-scale';
 
 import { renderChart } from './render-chart';
 import {
@@ -20,6 +26,7 @@ import {
 
 const FULL_WIDTH = 670;
 const HALF_WIDTH = 315;
+const RATE_AXIS_PADDING = 5;
 
 export function renderMoodChart({ records, period }: Report): Html {
   const days = listDailyMoods(records.moodEntries);
@@ -27,16 +34,16 @@ export function renderMoodChart({ records, period }: Report): Html {
   const chart = renderChart({
     period,
     width: FULL_WIDTH,
-    kind: 'daily',
+    kind: 'line',
     values: days.map(({ localDate, mean }) => ({
       localDate,
       value: mean,
-      color: getMoodColor(mean),
     })),
     ticks: MOOD_LEVELS.map((value) => ({ value, label: getMoodLabel(value) })),
   });
-  const caption = "Each dot is one day's average. A gap is a day without an entry.";
-  return renderSection('Mood', renderCard('Day by day', caption, chart));
+  const interval = formatDayCount(getIntervalDayCount(period));
+  const caption = `Each dot is the average of ${interval}. A gap means no entries.`;
+  return renderSection('Mood', renderCard('Over time', caption, chart));
 }
 
 export function renderQuestionnaires(report: Report): Html {
@@ -76,17 +83,24 @@ export function renderQuestionnaires(report: Report): Html {
 }
 
 /** Absent for a patient who has no samples, because the health link is optional. */
-export function renderHealthCharts({ records, period }: Report): Html | null {
+export function renderHealthCharts({ records, period, patient, createdAt }: Report): Html | null {
+  const today = getLocalDate(createdAt, patient.timezone);
+  const samples = records.healthSamples.filter((sample) => isCompleteSample(sample, today));
   const cards = HEALTH_METRICS.flatMap((metric) => {
-    const values = records.healthSamples.filter((sample) => sample.metric === metric);
+    const values = samples.filter((sample) => sample.metric === metric);
     const mean = calculateMean(values.map(({ value }) => value));
     if (mean === null) return [];
-    const maxValue = Math.max(1, ...values.map(({ value }) => value));
-    const ticks = [
-      { value: 0, label: '0' },
-      { value: maxValue, label: formatHealthValue(metric, maxValue).replace(' steps', '') },
-    ];
-    const chart = renderChart({ period, width: HALF_WIDTH, kind: 'bars', values, ticks });
+    const numbers = values.map(({ value }) => value);
+    const isRate = metric === 'heart_rate';
+    const axisEnds = isRate
+      ? [Math.min(...numbers) - RATE_AXIS_PADDING, Math.max(...numbers) + RATE_AXIS_PADDING]
+      : [0, Math.max(1, ...numbers)];
+    const ticks = axisEnds.map((value) => ({
+      value,
+      label: formatHealthValue(metric, value).replace(' steps', ''),
+    }));
+    const kind = isRate ? 'line' : 'bars';
+    const chart = renderChart({ period, width: HALF_WIDTH, kind, values, ticks });
     const caption = `${formatHealthValue(metric, mean)} on average, over ${formatDayCount(values.length)}`;
     return renderCard(HEALTH_METRIC_LABELS[metric], caption, chart);
   });

@@ -28,7 +28,7 @@ export function renderMoodEntries({ records }: Report): Html | null {
       renderUserText(tags.join(', ')),
       renderUserText(note),
     ]);
-  const table = renderTable(['Day', 'Mood', 'Tags', 'Note'], rows);
+  const table = renderTable(['Day', 'Mood', 'Tags', 'Note'], rows, 'dated moods');
   return html`<div class="new-page">${renderSection('Mood entries', null, table)}</div>`;
 }
 

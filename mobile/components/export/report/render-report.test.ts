@@ -20,7 +20,7 @@ function renderRecords(records, displayName = 'Sam Rivera', startDate = '2027-01
     clinicName: 'Harbor Lane Clinic',
     period: { startDate, endDate: '2027-01-12' },
     records: { ...emptyRecords, ...records },
-    createdAt: 0,
+    createdAt: Date.parse('2027-01-14'),
     uses24HourClock: true,
   });
 }

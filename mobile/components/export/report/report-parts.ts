@@ -22,7 +22,7 @@ export function formatReportTime({ patient, uses24HourClock }: Report, timestamp
 }
 
 export function formatDayCount(dayCount: number): string {
-  return dayCount === 1 ? '1 day' : `${dayCount} days`;
+  return dayCount === 1 ? '1 day' : `${dayCount.toLocaleString('en-US')} days`;
 }
 
 /** Keeps the line breaks of a user's text, and isolates its direction from its surroundings. */

@@ -19,7 +19,9 @@ table { width: 100%; border-collapse: collapse; }
 th { color: ${textMuted}; font-size: 11px; text-align: left; }
 th, td { padding: 6px 14px 6px 0; border-bottom: 1px solid ${border}; vertical-align: top; }
 tr, .card, .together { break-inside: avoid; }
-.dated td:first-child { width: 1%; white-space: nowrap; }
+.dated td:first-child { width: 1%; padding-right: 28px; white-space: nowrap; }
+.moods td:nth-child(3) { width: 24%; }
+.moods td:nth-child(2) { width: 14%; }
 svg { display: block; width: 100%; margin-top: 8px; font-size: 10px; fill: ${textMuted}; }
 .brand { font-size: 11px; font-weight: 700; letter-spacing: 1.2px; text-transform: uppercase; }
 .tiles { display: flex; gap: 10px; margin-top: 14px; }
