@@ -1,6 +1,6 @@
 import { type Appointment, type Participant, getCallLink } from '@seaglass/domain/appointment';
 import { useRouter } from 'expo-router';
-import { type ComponentType, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { DataView } from '@/components/data/DataView';
@@ -23,8 +23,9 @@ interface CallGateProps {
 function RetainedCall(props: CallGateProps & { appointment: Appointment }): ReactNode {
   const { callStore, appointment, viewer, Frame, Content } = props;
   const router = useRouter();
-  const retainCall = useEffectEvent(() => callStore.retainCall(appointment));
-  useEffect(() => retainCall(), []);
+  // Joining changes the appointment, which must not reopen the call.
+  const [initialAppointment] = useState(appointment);
+  useEffect(() => callStore.retainCall(initialAppointment), [callStore, initialAppointment]);
   const call = useStore(callStore.store, (state) => state.call);
 
   if (!call) return <Frame>{null}</Frame>;
