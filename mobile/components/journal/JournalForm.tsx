@@ -30,7 +30,7 @@ export function JournalForm({ base }: { base: EditedEntry | null }): ReactNode {
   const goBack = useGoBack();
   const text = useWatch({ control: form.control, name: 'text' });
   const hasChanges = text.trim() !== (base?.text ?? '');
-  const excessLength = text.trim().length - JOURNAL_BODY_MAX_LENGTH;
+  const isTooLong = text.trim().length > JOURNAL_BODY_MAX_LENGTH;
 
   function startWithPrompt(prompt: string): void {
     form.setValue('text', `${prompt}\n\n`, { shouldValidate: true });
@@ -54,9 +54,9 @@ export function JournalForm({ base }: { base: EditedEntry | null }): ReactNode {
       footer={
         <>
           {/* On a phone the field grows with its text, so its own error can be far off screen. */}
-          {excessLength > 0 && (
+          {isTooLong && (
             <Text variant="label" tone="muted" className="text-center">
-              {`${excessLength.toLocaleString('en-US')} over the limit. Your draft is kept.`}
+              Too long to save. Your draft is kept.
             </Text>
           )}
           <SubmitButton label="Save entry" submission={submission} />

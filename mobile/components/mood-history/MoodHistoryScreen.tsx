@@ -3,15 +3,19 @@ import { addDays, formatDate } from '@seaglass/domain/time';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { DataView } from '@/components/data/DataView';
 import { PatientScreen } from '@/components/layout/PatientScreen';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useLocalTime } from '@/hooks/use-local-time';
 import { useMoodEntries } from '@/hooks/use-mood-entries';
+import { usePatientStores } from '@/hooks/use-patient';
 
 import { DayEntries } from './DayEntries';
 import { getMonthRange } from './month-calendar';
@@ -22,6 +26,9 @@ export function MoodHistoryScreen(): ReactNode {
   const [selectedDate, setSelectedDate] = useState(today);
   const { startDate, endDate } = getMonthRange(selectedDate);
   const result = useMoodEntries(startDate, endDate);
+  const { firstLoadedDate } = useStore(usePatientStores().mood.confirmed);
+  const isUnreachable = !useIsOnline() || result.error !== null;
+  const isPartial = firstLoadedDate === null || firstLoadedDate > startDate;
   const canAdd = selectedDate >= addDays(today, -MOOD_BACKDATE_MAX_DAYS) && selectedDate <= today;
   const emptyMessage = canAdd
     ? 'No mood for this day. You can add one if you like.'
@@ -63,6 +70,9 @@ export function MoodHistoryScreen(): ReactNode {
       <DataView result={result} skeletonHeights={[340, 100]}>
         {(entries) => (
           <>
+            {isPartial && isUnreachable && (
+              <Banner tone="neutral" message="Some days may be missing until you're connected." />
+            )}
             <MoodCalendar {...{ entries, today, selectedDate }} onSelect={setSelectedDate} />
             <SectionLabel>{formatDate(selectedDate, 'long')}</SectionLabel>
             <DayEntries

@@ -6,6 +6,8 @@ import { pressControl, typeText } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';
 import { createTestPhone } from '@/test-support/test-phone';
 
+import { buildMedication } from '../../../dev/builders/medications';
+
 let phone;
 beforeEach(() => {
   phone = createTestPhone();
@@ -74,6 +76,13 @@ describe('rewards', () => {
     expect(durations).toEqual([0]);
   });
 
+  it("links to today's doses when a medication is due", async () => {
+    storeDocument('medications', buildMedication({ patientId: phone.patientId }));
+    await renderScreen('/rewards', phone);
+    await pressControl(/^Record a dose.*2 points$/);
+    expect(screen.getByText(/not a medical record/)).toBeVisible();
+  });
+
   it('loads the history 20 events at a time', async () => {
     storeJournalAwards([...Array(25).keys()]);
     await renderScreen('/rewards', phone);
@@ -136,6 +145,14 @@ describe('mood history', () => {
     expect(screen.getByRole('radio', { name: 'Tuesday 12 January, no mood' })).toBeVisible();
     await setOnline(true);
     expect(listMoods()).toEqual([]);
+  });
+
+  it('says that days may be missing when only part of the month is on the phone', async () => {
+    storeMood('entry', '2027-01-12', 3);
+    const { setOnline, restartApp } = await renderScreen('/', phone);
+    await setOnline(false);
+    await restartApp('/mood/history');
+    expect(screen.getByText(/Some days may be missing/)).toBeVisible();
   });
 
   it('shows a note literally (E20)', async () => {
