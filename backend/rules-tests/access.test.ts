@@ -103,6 +103,7 @@ const cases = [
     'notificationDeliveries',
     'deletionRequests',
     'rateLimits',
+    'signInRequests',
     'patients/owner/unlistedCollection',
   ].map((name) => defineServerCase(`${name}/owner`, {})),
 ];

@@ -14,6 +14,8 @@ import { invokeCallable } from './core/invoke-callable';
 import { callables, jobs, triggers } from './features';
 
 const JOB_TIMEOUT_SECONDS = 540;
+/** An instance serves up to 80 requests at once, which leaves little of the default 256 MiB. */
+const MEMORY = '512MiB';
 
 const ERROR_CODES: Record<string, FunctionsErrorCode> = {
   invalid_input: 'invalid-argument',
@@ -42,13 +44,14 @@ function getIpAddress(request: Request): string {
 
 /** Returns every Cloud Function by its deployed name. */
 export function createFunctions({ createContext, secrets }: FunctionsOptions): object {
+  const commonOptions = { secrets, memory: MEMORY } as const;
   let context: BackendContext;
   onInit(() => {
     context = createContext();
   });
 
   function createCallable(callable: CallableDefinition): unknown {
-    return onCall({ secrets }, async ({ auth, data, rawRequest }) => {
+    return onCall(commonOptions, async ({ auth, data, rawRequest }) => {
       const invocation = { claims: auth?.token, data, ipAddress: getIpAddress(rawRequest) };
       try {
         return await invokeCallable(context, callable, invocation);
@@ -59,7 +62,7 @@ export function createFunctions({ createContext, secrets }: FunctionsOptions): o
   }
 
   function createTrigger({ document, event, handle }: TriggerDefinition): unknown {
-    const options = { document, secrets, retry: true };
+    const options = { ...commonOptions, document, retry: true };
     if (event === 'created') {
       return onDocumentCreated(options, ({ data }) =>
         handle(context, { before: null, after: data?.data() ?? null })
@@ -75,7 +78,9 @@ export function createFunctions({ createContext, secrets }: FunctionsOptions): o
     ...triggers.map((trigger) => [trigger.name, createTrigger(trigger)]),
     ...jobs.map(({ name, schedule, run }) => [
       name,
-      onSchedule({ schedule, secrets, timeoutSeconds: JOB_TIMEOUT_SECONDS }, () => run(context)),
+      onSchedule({ ...commonOptions, schedule, timeoutSeconds: JOB_TIMEOUT_SECONDS }, () =>
+        run(context)
+      ),
     ]),
   ]);
 }

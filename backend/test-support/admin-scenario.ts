@@ -65,3 +65,14 @@ export async function listOutcomes(calls: Promise<unknown>[]) {
     .map((result) => (result.status === 'rejected' ? result.reason.reason : 'fulfilled'))
     .sort();
 }
+
+/** Lists every non-empty subset of `filters`. Each can need an index of its own. */
+export function listFilterCombinations(filters: object): object[] {
+  return Object.entries(filters).reduce<object[]>(
+    (combinations, [name, value]) => [
+      ...combinations,
+      ...[{}, ...combinations].map((combination) => ({ ...combination, [name]: value })),
+    ],
+    []
+  );
+}

@@ -3,8 +3,8 @@ import { COLLECTIONS, getUserPath } from '@seaglass/domain/core';
 import { getLocalDate } from '@seaglass/domain/time';
 import type { User } from '@seaglass/domain/user';
 
-import { listUsersByRole, readUser } from '../admin/users';
-import { type BackendContext, defineJob } from '../core';
+import { readUser } from '../admin/users';
+import { type BackendContext, defineJob, forEachDocument, runSteps } from '../core';
 import { syncCareTeams, syncExpertPatients } from './sync-care-teams';
 import { alertUncoveredAbsences } from './uncovered-absences';
 
@@ -19,22 +19,26 @@ function clearEndedAbsence(context: BackendContext, expertId: string, now: numbe
   });
 }
 
+async function applyExpertAbsence(context: BackendContext, expert: User): Promise<void> {
+  const now = context.clock.getCurrentTime();
+  if (hasAbsenceEnded(expert, now)) await clearEndedAbsence(context, expert.id, now);
+  if (expert.status === 'inactive' || getCurrentAbsence(expert, now)) {
+    await syncExpertPatients(context, expert.id);
+  }
+}
+
 /** Starts and ends cover. It also completes a deactivation or an absence whose call was cut short. */
 export const applyAbsences = defineJob({
   name: 'applyAbsences',
   schedule: 'every 5 minutes',
-  async run(context) {
-    const now = context.clock.getCurrentTime();
+  run(context) {
     const patients = context.firestore.collection(COLLECTIONS.patients);
-    // Ordering by a nested field selects the patients whose `expertAbsence` is not null.
-    await syncCareTeams(context, patients.orderBy('expertAbsence.endDate'));
-
-    for (const expert of await listUsersByRole(context, 'expert')) {
-      if (hasAbsenceEnded(expert, now)) await clearEndedAbsence(context, expert.id, now);
-      if (expert.status === 'inactive' || getCurrentAbsence(expert, now)) {
-        await syncExpertPatients(context, expert.id);
-      }
-    }
-    await alertUncoveredAbsences(context);
+    const experts = context.firestore.collection(COLLECTIONS.users).where('role', '==', 'expert');
+    return runSteps([
+      // Ordering by a nested field selects the patients whose `expertAbsence` is not null.
+      () => syncCareTeams(context, patients.orderBy('expertAbsence.endDate')),
+      () => forEachDocument<User>(experts, (expert) => applyExpertAbsence(context, expert)),
+      () => alertUncoveredAbsences(context),
+    ]);
   },
 });

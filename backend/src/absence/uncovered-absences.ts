@@ -1,12 +1,12 @@
 import { getCurrentAbsence, needsCover } from '@seaglass/domain/absence';
 import { getNotificationsPath } from '@seaglass/domain/core';
 import { getLocalDate } from '@seaglass/domain/time';
-import type { User } from '@seaglass/domain/user';
+import { type User, isActiveAdmin } from '@seaglass/domain/user';
 
 import { createPatientQuery } from '../admin/list-patients';
 import { countDocuments } from '../admin/queries';
 import { listUsersByRole } from '../admin/users';
-import { type BackendContext, readDocument } from '../core';
+import { type BackendContext, readDocument, runSteps } from '../core';
 import { addNotification } from '../notification/add-notification';
 
 const ALERT_BODY = 'An expert’s absence has no cover. Please assign a covering expert.';
@@ -29,30 +29,31 @@ function getAlertId(expert: User, now: number): string {
   return `cover:${expert.id}:${period}`;
 }
 
-export async function alertUncoveredAbsences(context: BackendContext): Promise<void> {
-  const experts = await listUncoveredExperts(context);
-  if (experts.length === 0) return;
-  const admins = (await listUsersByRole(context, 'admin')).filter(
-    ({ status }) => status === 'active'
-  );
-  const now = context.clock.getCurrentTime();
-
-  for (const id of experts.map((expert) => getAlertId(expert, now))) {
-    for (const { id: userId } of admins) {
-      await context.firestore.runTransaction(async (transaction) => {
-        if (await readDocument(context, `${getNotificationsPath(userId)}/${id}`, transaction))
-          return;
-        addNotification(context, transaction, {
-          id,
-          userId,
-          patientId: null,
-          kind: 'care_team',
-          title: 'An absence needs cover',
-          body: ALERT_BODY,
-          link: '/admin/assignments?tab=cover',
-          email: { paragraphs: [ALERT_BODY] },
-        });
+function alertAdmins(context: BackendContext, expert: User): Promise<void> {
+  const id = getAlertId(expert, context.clock.getCurrentTime());
+  return context.firestore.runTransaction(async (transaction) => {
+    const admins = (await listUsersByRole(context, 'admin', transaction)).filter(isActiveAdmin);
+    const storedAlerts = await Promise.all(
+      admins.map((admin) =>
+        readDocument(context, `${getNotificationsPath(admin.id)}/${id}`, transaction)
+      )
+    );
+    for (const admin of admins.filter((_, index) => !storedAlerts[index])) {
+      addNotification(context, transaction, {
+        id,
+        userId: admin.id,
+        patientId: null,
+        kind: 'care_team',
+        title: 'An absence needs cover',
+        body: ALERT_BODY,
+        link: '/admin/assignments?tab=cover',
+        email: { paragraphs: [ALERT_BODY] },
       });
     }
-  }
+  });
+}
+
+export async function alertUncoveredAbsences(context: BackendContext): Promise<void> {
+  const experts = await listUncoveredExperts(context);
+  await runSteps(experts.map((expert) => () => alertAdmins(context, expert)));
 }

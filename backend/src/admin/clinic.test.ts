@@ -11,6 +11,7 @@ import {
   type AdminScenario,
   PATIENT_DETAILS,
   createAdminScenario,
+  listFilterCombinations,
   listOutcomes,
 } from '../../test-support/admin-scenario';
 import { createTestBackend } from '../../test-support/test-backend';
@@ -107,6 +108,12 @@ describe('getCareCoordination', () => {
     ]);
   });
 
+  it('lists a flag at once while its expert has not signed in', async () => {
+    await backend.write(getUserPath(clinic.expert.id), { ...clinic.expert, status: 'invited' });
+    await clinic.raiseItem9Flag();
+    expect((await clinic.callAsAdmin(getCareCoordination)).overdueFlags.totalCount).toBe(1);
+  });
+
   it('reveals nothing of a flag but its patient, its age and its urgency', async () => {
     const flag = await clinic.raiseItem9Flag();
     backend.context.clock.advanceTime(DAY_MS);
@@ -155,13 +162,13 @@ describe('getCareCoordination', () => {
     ]);
   });
 
-  it('lists a failed delivery without its subject', async () => {
+  it.each(['failed', 'retrying'])('lists a %s delivery without its subject', async (status) => {
     const createdAt = backend.context.clock.getCurrentTime();
     const delivery = {
       id: 'medication',
       kind: 'medication',
       userId: clinic.patient.id,
-      status: 'failed',
+      status,
       createdAt,
     };
     await backend.write(`${COLLECTIONS.notificationDeliveries}/medication`, delivery);
@@ -192,12 +199,16 @@ describe('listAuditLog', () => {
     await clinic.callAsAdmin(createPatient, { ...PATIENT_DETAILS, expertId: null });
   });
 
-  it('filters by actor, patient and action', async () => {
-    expect(await listActorNames({ actorId: clinic.admin.id })).toEqual([clinic.admin.displayName]);
-    expect(await listActorNames({ patientId: clinic.patient.id })).toEqual([
-      clinic.expert.displayName,
-    ]);
-    expect(await listActorNames({ action: 'opened' })).toEqual([clinic.expert.displayName]);
+  it('filters by every combination of actor, patient, action and date', async () => {
+    const filters = listFilterCombinations({
+      actorId: clinic.expert.id,
+      patientId: clinic.patient.id,
+      action: 'opened',
+      endDate: '2027-01-12',
+    });
+    for (const filter of filters) {
+      expect(await listActorNames(filter)).toEqual([clinic.expert.displayName]);
+    }
   });
 
   it("filters by dates in the admin's time zone", async () => {

@@ -9,7 +9,7 @@ import {
 } from '@seaglass/domain/admin';
 import type { Appointment } from '@seaglass/domain/appointment';
 import { COLLECTIONS, DAY_MS, groupBy } from '@seaglass/domain/core';
-import { hasAvailableExpert, isAlertOverdue } from '@seaglass/domain/notification';
+import { hasActiveExpert, isAlertOverdue } from '@seaglass/domain/notification';
 import type { Patient } from '@seaglass/domain/patient';
 import type { RiskFlag } from '@seaglass/domain/risk-flag';
 import { getTimestamp } from '@seaglass/domain/time';
@@ -21,6 +21,7 @@ import type { NotificationDelivery } from '../notification/notification-delivery
 import { type CoordinationFact, buildSection, readSection } from './coordination-sections';
 import { createPatientQuery } from './list-patients';
 import { readDocumentsById } from './queries';
+import { listUsersByRole } from './users';
 
 /** One item a patient. A flag's id, source and value stay here, because each reveals a result. */
 async function readOverdueFlags(
@@ -32,10 +33,11 @@ async function readOverdueFlags(
   const patients = await readDocumentsById<Patient>(context, COLLECTIONS.patients, [
     ...flagsByPatient.keys(),
   ]);
+  const experts = await listUsersByRole(context, 'expert');
 
   const facts = [...patients.values()].flatMap((patient) => {
     const flags = (flagsByPatient.get(patient.id) ?? []).filter(
-      (flag) => isAlertOverdue(flag, now) || !hasAvailableExpert(patient)
+      (flag) => isAlertOverdue(flag, now) || !hasActiveExpert(patient, experts)
     );
     if (flags.length === 0) return [];
     const timestamp = Math.min(...flags.map((flag) => flag.createdAt));
@@ -113,7 +115,8 @@ export const getCareCoordination = defineCallable(getCareCoordinationContract, a
       context,
       firestore
         .collection(COLLECTIONS.notificationDeliveries)
-        .where('status', '==', 'failed')
+        // An e-mail is retried for days, and an outage must show before that.
+        .where('status', 'in', ['failed', 'retrying'])
         .where('createdAt', '>=', windowStart)
         .orderBy('createdAt', 'desc'),
       // A delivery's own id names its cause, such as a medication change.

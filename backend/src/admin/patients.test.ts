@@ -5,6 +5,7 @@ import {
   type AdminScenario,
   PATIENT_DETAILS,
   createAdminScenario,
+  listFilterCombinations,
   listOutcomes,
 } from '../../test-support/admin-scenario';
 import { createTestBackend } from '../../test-support/test-backend';
@@ -215,6 +216,13 @@ describe('listPatients', () => {
     const second = await searchPatients({ cursor: first.nextCursor });
     expect(new Set([...first.rows, ...second.rows].map((row) => row.id)).size).toBe(27);
     expect(second).toMatchObject({ totalCount: 27, nextCursor: null, rows: { length: 2 } });
+  });
+
+  it('filters by every combination of name, expert and status', async () => {
+    const filters = { searchText: 'sam', expertId: clinic.expert.id, status: 'all' };
+    for (const filter of listFilterCombinations(filters)) {
+      expect((await searchPatients(filter)).rows).toMatchObject([{ id: clinic.patient.id }]);
+    }
   });
 
   it('filters the patients with no expert', async () => {

@@ -116,6 +116,20 @@ describe('bookAppointment', () => {
   });
 });
 
+describe('the rate limit', () => {
+  it("refuses a patient's eleventh request in an hour, counting bookings and moves", async () => {
+    const slots = [slot, await scenario.addSlot(START_AT + DAY_MS)];
+    const appointmentId = await scenario.book(slot);
+    const reschedule = ({ id: slotId }) =>
+      backend.call(rescheduleAppointment, scenario.patient, { appointmentId, slotId });
+    for (let count = 1; count < 10; count += 1) await reschedule(slots[count % 2]);
+
+    await expect(reschedule(slot)).rejects.toMatchObject({ reason: 'rate_limited' });
+    await expect(scenario.book(slot)).rejects.toMatchObject({ reason: 'rate_limited' });
+    await expect(scenario.book(slot, scenario.expert)).resolves.toBeDefined();
+  });
+});
+
 describe('rescheduleAppointment', () => {
   function reschedule(appointmentId) {
     return backend.call(rescheduleAppointment, scenario.patient, {

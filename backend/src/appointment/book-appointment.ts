@@ -15,6 +15,7 @@ import {
 } from '@seaglass/domain/availability';
 import {
   AppError,
+  HOUR_MS,
   getAppointmentPath,
   getPatientSummaryPath,
   getUserPath,
@@ -27,12 +28,16 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import {
   type BackendContext,
+  type PendingWrites,
   defineCallable,
+  prepareRateLimitCount,
   readDocument,
   runAuthorizedTransaction,
 } from '../core';
 import { getActor, runAppointmentTransaction, writeAction } from './appointment-transaction';
 import { prepareAppointmentChange } from './prepare-appointment-change';
+
+const REQUEST_RATE_LIMIT = { maxCount: 10, windowMs: HOUR_MS };
 
 interface SlotRequest {
   caller: User;
@@ -89,6 +94,17 @@ async function readBookableSlot(
   return { slot, expert };
 }
 
+/** Each request of a patient e-mails the expert. A refused one is not counted. */
+async function prepareRequestCount(
+  context: BackendContext,
+  transaction: Transaction,
+  { id, role }: User
+): Promise<PendingWrites> {
+  if (role !== 'patient') return () => {};
+  const limit = { ...REQUEST_RATE_LIMIT, key: `booking_${id}`, patientId: id };
+  return prepareRateLimitCount(context, transaction, limit);
+}
+
 export const bookAppointment = defineCallable(
   bookAppointmentContract,
   (context, { caller, input: { patientId, appointmentId, slotId } }) =>
@@ -112,8 +128,10 @@ export const bookAppointment = defineCallable(
         },
         context.clock.getCurrentTime()
       );
+      const writeCount = await prepareRequestCount(context, transaction, caller);
       const writeChange = await prepareAppointmentChange(context, transaction, null, appointment);
       writeChange();
+      writeCount();
       return {};
     })
 );
@@ -131,7 +149,9 @@ export const rescheduleAppointment = defineCallable(
       if (slot.expertId !== appointment.expertId) {
         throw new AppError('slot_unavailable', "slotId is not a slot of the appointment's expert");
       }
+      const writeCount = await prepareRequestCount(context, transaction, caller);
       await writeAction(context, scope, { type: 'reschedule', actor, slot });
+      writeCount();
       return {};
     })
 );

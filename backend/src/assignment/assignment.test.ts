@@ -151,3 +151,9 @@ it('ends the old assignment and keeps it in the history', async () => {
     { expertName: clinic.otherExpert.displayName, endAt: now },
   ]);
 });
+
+it('lists the assignments of all patients', async () => {
+  await assignPatients();
+  const { rows } = await clinic.callAsAdmin(listAssignments, { patientId: null, cursor: null });
+  expect(rows).toMatchObject([{ expertName: clinic.otherExpert.displayName }]);
+});

@@ -1,10 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import {
-  type AvailabilitySchedule,
-  type AvailabilitySlot,
-  saveAvailabilityContract,
-} from '@seaglass/domain/availability';
+import { type AvailabilitySchedule, saveAvailabilityContract } from '@seaglass/domain/availability';
 import { COLLECTIONS } from '@seaglass/domain/core';
 import type { User } from '@seaglass/domain/user';
 
@@ -14,6 +10,7 @@ import {
   defineJob,
   defineTrigger,
   forEachDocument,
+  runSteps,
 } from '../core';
 import { syncSlots } from './sync-slots';
 
@@ -42,18 +39,21 @@ export const syncExpertSlots = defineTrigger<User>({
 export const generateSlots = defineJob({
   name: 'generateSlots',
   schedule: 'every 6 hours',
-  async run(context) {
+  run(context) {
     const { firestore, clock } = context;
-    await forEachDocument<AvailabilitySchedule>(
-      firestore.collection(COLLECTIONS.availabilitySchedules),
-      (schedule) => syncSlots(context, schedule.expertId)
-    );
+    const schedules = firestore.collection(COLLECTIONS.availabilitySchedules);
     const unusedSlots = firestore
       .collection(COLLECTIONS.availabilitySlots)
       .where('booked', '==', false)
       .where('endAt', '<=', clock.getCurrentTime())
       .orderBy('endAt');
-    await forEachDocument<AvailabilitySlot>(unusedSlots, (_slot, { ref }) => ref.delete());
+    return runSteps([
+      () =>
+        forEachDocument<AvailabilitySchedule>(schedules, ({ expertId }) =>
+          syncSlots(context, expertId)
+        ),
+      () => forEachDocument(unusedSlots, (_, { ref }) => ref.delete()),
+    ]);
   },
 });
 

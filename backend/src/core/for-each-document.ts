@@ -21,7 +21,9 @@ export async function forEachDocument<Data>(
           await processDocument(snapshot.data() as Data, snapshot);
         } catch (error) {
           failureCount += 1;
-          logger.error(`Failed to process ${snapshot.ref.path}`, error);
+          // An id in a subcollection can name a result, as a flag's does.
+          const topLevelPath = snapshot.ref.path.split('/', 2).join('/');
+          logger.error(`Failed to process a document of ${topLevelPath}`, error);
         }
       })
     );

@@ -4,3 +4,4 @@ export * from './documents';
 export * from './for-each-document';
 export * from './patient-transaction';
 export * from './rate-limit';
+export * from './run-steps';

@@ -96,7 +96,7 @@ describe('the mood summary', () => {
     expect((await getSummary()).dailyMoodMeans).toEqual({ '2027-01-20': 4 });
   });
 
-  it('ignores a date far in the future', async () => {
+  it('omits a date far in the future', async () => {
     await saveEntry(buildEntry(25, 3));
     expect((await getSummary()).lastActivityDate).toBeNull();
   });
@@ -114,6 +114,11 @@ describe('the low-streak flag', () => {
     expect(await listFlags()).toMatchObject([{ source: 'mood_low_streak', status: 'open' }]);
     expect((await getSummary()).openFlags).toHaveLength(1);
     expect(await backend.listDocuments(`users/${expert.id}/notifications`)).toHaveLength(1);
+  });
+
+  it('is raised from a phone whose clock is days ahead', async () => {
+    await saveLowDays(15, 16, 17);
+    expect(await listFlags()).toMatchObject([{ status: 'open', value: 3 }]);
   });
 
   it('grows with the streak while it is open', async () => {

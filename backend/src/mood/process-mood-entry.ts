@@ -27,23 +27,24 @@ async function updateMoodDate(
   const changedDate = entry.localDate;
   const now = context.clock.getCurrentTime();
   const today = getLocalDate(now, patient.timezone);
-  // A phone whose clock is slightly ahead writes tomorrow's date, and that mood must still count.
-  const maxDate = addDays(today, 1);
-  if (changedDate > maxDate) return;
-
-  const nearbyEntries = await readQuery<MoodEntry>(
+  const entries = await readQuery<MoodEntry>(
     context.firestore
       .collection(getPatientCollectionPath(patient.id, 'moodEntries'))
       .where('localDate', '>=', addDays(changedDate, -STREAK_WINDOW_DAY_COUNT))
       .where('localDate', '<=', addDays(changedDate, STREAK_WINDOW_DAY_COUNT)),
     transaction
   );
-  const entries = nearbyEntries.filter(({ localDate }) => localDate <= maxDate);
   const day = listDailyMoods(entries).find(({ localDate }) => localDate === changedDate);
 
-  const writes: PendingWrites[] = [
-    await prepareMoodSummary(context, transaction, patient, { changedDate, day, maxDate }),
-  ];
+  const writes: PendingWrites[] = [];
+  // A phone whose clock is slightly ahead writes tomorrow's date.
+  const maxDate = addDays(today, 1);
+  if (changedDate <= maxDate) {
+    writes.push(
+      await prepareMoodSummary(context, transaction, patient, { changedDate, day, maxDate })
+    );
+  }
+  // Low days count on any date, so that a wrong clock cannot hide a streak.
   if (day && isLowDay(day)) {
     writes.push(
       await prepareLowStreakChange(context, transaction, patient, { entries, changedDate })

@@ -34,7 +34,7 @@ export async function sendPush(
   const { installationIds, hasFailure } = await context.pushGateway
     .send(userId, title, body, { userId, notificationId, link }, delivery.pushedInstallationIds)
     .catch((error: unknown) => {
-      logger.warn(`Push of delivery ${delivery.id} failed`, error);
+      logger.warn(`A push to user ${userId} failed`, error);
       return { installationIds: [], hasFailure: true };
     });
   const pushedInstallationIds = [...delivery.pushedInstallationIds, ...installationIds];
@@ -65,7 +65,7 @@ export async function sendEmail(
   } catch (error) {
     // A mail server's error text can quote the recipient's address.
     const { code } = error as { code?: string };
-    logger.warn(`E-mail of delivery ${delivery.id} failed`, { code });
+    logger.warn(`An e-mail to user ${user.id} failed`, { code });
     const ageMs = context.clock.getCurrentTime() - delivery.createdAt;
     return ageMs < EMAIL_RETRY_WINDOW_MS ? 'pending' : 'failed';
   }

@@ -23,8 +23,8 @@ const ALERT_TEXTS = {
 export type AlertType = keyof typeof ALERT_TEXTS;
 
 /** A flag's id names its source, which must not reach an admin or a push service. */
-function getAlertId(flag: RiskFlag, stepAt: number): string {
-  const key = `${flag.patientId}/${flag.id}/${flag.createdAt}/${stepAt}`;
+function getAlertId(type: AlertType, flag: RiskFlag, stepAt: number): string {
+  const key = `${flag.patientId}/${flag.id}/${flag.createdAt}/${type}/${stepAt}`;
   return `alert-${createHash('sha256').update(key).digest('hex').slice(0, 32)}`;
 }
 
@@ -38,7 +38,7 @@ export function createAlertEvent(
   const { title, body } = ALERT_TEXTS[type];
   const isForExpert = type === 'new' || type === 'reminder';
   return {
-    id: getAlertId(flag, stepAt),
+    id: getAlertId(type, flag, stepAt),
     userId,
     patientId: flag.patientId,
     kind: 'risk_flag',

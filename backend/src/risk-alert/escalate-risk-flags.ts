@@ -1,26 +1,19 @@
-import { COLLECTIONS, getPatientDocumentPath } from '@seaglass/domain/core';
-import { getNextAlertAt, hasAvailableExpert, isAlertOverdue } from '@seaglass/domain/notification';
+import { getPatientDocumentPath } from '@seaglass/domain/core';
+import { getNextAlertAt, hasActiveExpert, isAlertOverdue } from '@seaglass/domain/notification';
 import type { RiskFlag } from '@seaglass/domain/risk-flag';
-import type { User } from '@seaglass/domain/user';
-import type { Transaction } from 'firebase-admin/firestore';
+import { isActiveAdmin } from '@seaglass/domain/user';
 
+import { listStaffUsers } from '../admin/users';
 import {
   type BackendContext,
   defineJob,
   defineTrigger,
   forEachDocument,
   readDocument,
-  readQuery,
   runPatientTransaction,
 } from '../core';
 import { addNotification } from '../notification/add-notification';
 import { createAlertEvent } from './alert-events';
-
-function readActiveAdmins(context: BackendContext, transaction: Transaction): Promise<User[]> {
-  const users = context.firestore.collection(COLLECTIONS.users);
-  const query = users.where('role', '==', 'admin').where('status', '==', 'active');
-  return readQuery<User>(query, transaction);
-}
 
 function getDueStepAt(flag: RiskFlag | null, now: number): number | null {
   const stepAt = flag?.status === 'open' ? flag.nextAlertAt : null;
@@ -39,11 +32,13 @@ async function escalateRiskFlag(
     const stepAt = getDueStepAt(flag, now);
     if (!flag || stepAt === null) return;
 
-    const adminAlertType = hasAvailableExpert(patient) ? 'overdue' : 'unassigned';
+    const staff = await listStaffUsers(context, transaction);
+    const adminAlertType = hasActiveExpert(patient, staff) ? 'overdue' : 'unassigned';
     const shouldAlertAdmins = adminAlertType === 'unassigned' || isAlertOverdue(flag, now);
-    const admins = shouldAlertAdmins ? await readActiveAdmins(context, transaction) : [];
+    const admins = shouldAlertAdmins ? staff.filter(isActiveAdmin) : [];
     // The commit that started the count has already alerted the experts.
-    const expertIds = stepAt === flag.alertsStartedAt ? [] : patient.expertIds;
+    const isReminderDue = now >= getNextAlertAt(flag, flag.alertsStartedAt);
+    const expertIds = isReminderDue ? patient.expertIds : [];
 
     const events = [
       ...expertIds.map((expertId) => createAlertEvent('reminder', expertId, flag, stepAt)),
@@ -54,9 +49,9 @@ async function escalateRiskFlag(
   });
 }
 
-/** A flag with no available expert is due when it is written, and must not wait for the job. */
-export const escalateUnassignedRiskFlag = defineTrigger<RiskFlag>({
-  name: 'escalateUnassignedRiskFlag',
+/** The first step alerts the admins when no expert can respond, and must not wait for the job. */
+export const startRiskFlagEscalation = defineTrigger<RiskFlag>({
+  name: 'startRiskFlagEscalation',
   document: getPatientDocumentPath('{patientId}', 'riskFlags', '{flagId}'),
   event: 'written',
   async handle(context, { after: flag }) {

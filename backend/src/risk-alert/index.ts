@@ -1,11 +1,11 @@
 import type { FeatureFunctions } from '../core';
-import { escalateRiskFlags, escalateUnassignedRiskFlag } from './escalate-risk-flags';
+import { escalateRiskFlags, startRiskFlagEscalation } from './escalate-risk-flags';
 import { sendTestAlert } from './send-test-alert';
 
 export { addRiskFlagAlerts, prepareAlertRestart } from './start-alerts';
 
 export const riskAlertFunctions: FeatureFunctions = {
   callables: [sendTestAlert],
-  triggers: [escalateUnassignedRiskFlag],
+  triggers: [startRiskFlagEscalation],
   jobs: [escalateRiskFlags],
 };

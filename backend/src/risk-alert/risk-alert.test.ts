@@ -4,6 +4,7 @@ import {
   getNotificationsPath,
   getPatientCollectionPath,
   getPatientPath,
+  getUserPath,
 } from '@seaglass/domain/core';
 
 import { createSmtpInbox } from '../../../dev/console/smtp-inbox';
@@ -14,7 +15,7 @@ import { createSmtpEmailSender } from '../adapters/smtp-email-sender';
 import { retryDeliveries } from '../notification/deliver-notifications';
 import { submitQuestionnaire } from '../questionnaire/submit-questionnaire';
 import { acknowledgeRiskFlag } from '../risk-flag/acknowledge-risk-flag';
-import { escalateRiskFlags, escalateUnassignedRiskFlag } from './escalate-risk-flags';
+import { escalateRiskFlags, startRiskFlagEscalation } from './escalate-risk-flags';
 import { sendTestAlert } from './send-test-alert';
 import { prepareAlertRestart } from './start-alerts';
 
@@ -110,11 +111,20 @@ it.each([
 ])('alerts the admins at once, and once, when %s', async (_, changes) => {
   await updatePatient(changes);
   const change = { before: null, after: await raiseFlag(SEVERE_RESPONSE) };
-  await escalateUnassignedRiskFlag.handle(context, change);
+  await startRiskFlagEscalation.handle(context, change);
   await runJobAt(1);
-  await escalateUnassignedRiskFlag.handle(context, change);
+  await startRiskFlagEscalation.handle(context, change);
   expect(await listAlertMinutes(admin)).toEqual([0]);
 });
+
+it.each(['invited', 'inactive'])(
+  'alerts the admins at once when the only expert is %s',
+  async (status) => {
+    await backend.write(getUserPath(expert.id), { ...expert, status });
+    await startRiskFlagEscalation.handle(context, { before: null, after: await raiseFlag() });
+    expect(await listAlertMinutes(admin)).toEqual([0]);
+  }
+);
 
 it('alerts a new expert and restarts the count', async () => {
   const newExpert = await backend.addExpert();

@@ -1,9 +1,5 @@
 import { getPatientCollectionPath } from '@seaglass/domain/core';
-import {
-  getFirstAlertAt,
-  hasAvailableExpert,
-  listAvailableExpertIds,
-} from '@seaglass/domain/notification';
+import { listAvailableExpertIds } from '@seaglass/domain/notification';
 import type { Patient } from '@seaglass/domain/patient';
 import type { RiskFlag } from '@seaglass/domain/risk-flag';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -12,10 +8,7 @@ import { type BackendContext, type PendingWrites, readPatient, readQuery } from 
 import { addNotification } from '../notification/add-notification';
 import { createAlertEvent } from './alert-events';
 
-/**
- * Alerts the patient's experts in the commit that creates `flag`. It only writes. Take the flag's
- * `nextAlertAt` from `getFirstAlertAt`, which makes the admins' alert due when no expert is available.
- */
+/** Alerts the patient's experts in the commit that creates `flag`. It only writes. */
 export function addRiskFlagAlerts(
   context: BackendContext,
   transaction: Transaction,
@@ -38,10 +31,9 @@ export async function prepareAlertRestart(
 ): Promise<PendingWrites> {
   const storedPatient = await readPatient(context, updatedPatient.id, transaction);
   const previousExpertIds = storedPatient ? listAvailableExpertIds(storedPatient) : [];
-  const newExpertIds = listAvailableExpertIds(updatedPatient).filter(
-    (expertId) => !previousExpertIds.includes(expertId)
-  );
-  const hasLostLastExpert = previousExpertIds.length > 0 && !hasAvailableExpert(updatedPatient);
+  const expertIds = listAvailableExpertIds(updatedPatient);
+  const newExpertIds = expertIds.filter((expertId) => !previousExpertIds.includes(expertId));
+  const hasLostLastExpert = previousExpertIds.length > 0 && expertIds.length === 0;
   if (newExpertIds.length === 0 && !hasLostLastExpert) return () => {};
 
   const flags = context.firestore.collection(
@@ -52,10 +44,7 @@ export async function prepareAlertRestart(
 
   return () => {
     for (const flag of openFlags) {
-      transaction.update(flags.doc(flag.id), {
-        alertsStartedAt: now,
-        nextAlertAt: getFirstAlertAt(flag.source, updatedPatient, now),
-      });
+      transaction.update(flags.doc(flag.id), { alertsStartedAt: now, nextAlertAt: now });
       for (const expertId of newExpertIds) {
         addNotification(context, transaction, createAlertEvent('new', expertId, flag, now));
       }

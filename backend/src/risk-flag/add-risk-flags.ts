@@ -1,5 +1,4 @@
 import { getPatientDocumentPath, getPatientSummaryPath } from '@seaglass/domain/core';
-import { getFirstAlertAt } from '@seaglass/domain/notification';
 import type { Patient } from '@seaglass/domain/patient';
 import type { RiskFinding, RiskFlag } from '@seaglass/domain/risk-flag';
 import type { OpenFlagSummary } from '@seaglass/domain/summary';
@@ -16,7 +15,7 @@ export function createRiskFlag(patient: Patient, finding: RiskFinding, now: numb
     answeredAt: Math.min(finding.answeredAt, now),
     createdAt: now,
     alertsStartedAt: now,
-    nextAlertAt: getFirstAlertAt(finding.source, patient, now),
+    nextAlertAt: now,
     acknowledgedBy: null,
     acknowledgedByName: null,
     acknowledgedAt: null,

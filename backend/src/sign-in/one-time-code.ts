@@ -46,8 +46,8 @@ function createLockedError(): AppError {
 /** Throws `address_locked` during a lock. A lock that has ended leaves an empty record. */
 async function readUnlockedRecord(
   context: BackendContext,
-  transaction: Transaction,
-  { purpose, email, patientId }: CodeTarget
+  { purpose, email, patientId }: CodeTarget,
+  transaction?: Transaction
 ): Promise<CodeRecord> {
   const now = context.clock.getCurrentTime();
   const id = createKeyedHash(context, [purpose, email]);
@@ -59,11 +59,15 @@ async function readUnlockedRecord(
   return { id, patientId, code, failureCount, lockedUntil: null, expiresAt };
 }
 
+export async function assertUnlocked(context: BackendContext, target: CodeTarget): Promise<void> {
+  await readUnlockedRecord(context, target);
+}
+
 /** Returns a new code that replaces the previous one. The count of wrong codes is kept. */
 export async function issueCode(context: BackendContext, target: CodeTarget): Promise<string> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   await context.firestore.runTransaction(async (transaction) => {
-    const record = await readUnlockedRecord(context, transaction, target);
+    const record = await readUnlockedRecord(context, target, transaction);
     const expiresAt = context.clock.getCurrentTime() + CODE_LIFETIME_MINUTES * MINUTE_MS;
     transaction.set(context.firestore.doc(getRecordPath(record.id)), {
       ...record,
@@ -85,7 +89,7 @@ export async function consumeCode<Result>(
 ): Promise<Result> {
   const outcome = await context.firestore.runTransaction(async (transaction) => {
     const now = context.clock.getCurrentTime();
-    const record = await readUnlockedRecord(context, transaction, target);
+    const record = await readUnlockedRecord(context, target, transaction);
     const reference = context.firestore.doc(getRecordPath(record.id));
     if (record.code?.hash === hashCode(context, target, code) && now < record.code.expiresAt) {
       const result = await applyChange(transaction);

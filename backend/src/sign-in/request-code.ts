@@ -1,21 +1,20 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { AppError } from '@seaglass/domain/core';
+import { AppError, COLLECTIONS, MINUTE_MS } from '@seaglass/domain/core';
 import { requestCodeContract } from '@seaglass/domain/sign-in';
-import { logger } from 'firebase-functions/logger';
 import type { z } from 'zod/v3';
 
 import { type BackendContext, definePublicCallable } from '../core';
 import { isInvitationLive } from '../invitation';
-import { issueCode } from './one-time-code';
+import { CODE_LIFETIME_MINUTES, assertUnlocked } from './one-time-code';
+import type { SignInRequest } from './send-sign-in-email';
 import { readSignInAccount } from './sign-in-account';
-import { renderCodeEmail, renderInvitationRequiredEmail } from './sign-in-emails';
 import { consumeSignInRateLimit } from './sign-in-rate-limit';
 
-/** Longer than a usual SMTP exchange, so that the duration does not reveal an account. */
-export const MIN_REPLY_DURATION_MS = 1500;
+/** Longer than the reads and writes take, so that the duration does not reveal an account. */
+export const MIN_REPLY_DURATION_MS = 1000;
 
-async function sendSignInCode(
+async function addSignInRequest(
   context: BackendContext,
   { email, inviteCode }: z.output<typeof requestCodeContract.input>,
   ipAddress: string
@@ -30,25 +29,26 @@ async function sendSignInCode(
     });
   }
 
-  // Every address gets a code record, so that the lockout is the same with and without an account.
-  const isAdmitted = user?.status === 'active' || Boolean(inviteCode);
-  const code = await issueCode(context, isAdmitted ? codeTarget : { ...codeTarget, binding: '' });
-  if (!user) return;
+  await assertUnlocked(context, codeTarget);
 
-  const message = isAdmitted
-    ? renderCodeEmail(context, email, code)
-    : renderInvitationRequiredEmail(context, email);
-  // An error in the reply would reveal the account.
-  await context.emailSender.send(message).catch((error: NodeJS.ErrnoException) => {
-    logger.error('Failed to send a sign-in e-mail', { userId: user.id, errorCode: error.code });
-  });
+  // An address without an account gets a request too, so that both take the same steps.
+  const reference = context.firestore.collection(COLLECTIONS.signInRequests).doc();
+  const request: SignInRequest = {
+    id: reference.id,
+    userId: user?.id ?? null,
+    patientId: codeTarget.patientId,
+    binding: codeTarget.binding,
+    isAdmitted: user?.status === 'active' || Boolean(inviteCode),
+    expiresAt: context.clock.getCurrentTime() + CODE_LIFETIME_MINUTES * MINUTE_MS,
+  };
+  await reference.create(request);
 }
 
 export const requestCode = definePublicCallable(
   requestCodeContract,
   async (context, { input, ipAddress }) => {
     const minDuration = setTimeout(MIN_REPLY_DURATION_MS);
-    await sendSignInCode(context, input, ipAddress).finally(() => minDuration);
+    await addSignInRequest(context, input, ipAddress).finally(() => minDuration);
     return {};
   }
 );

@@ -3,6 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { DAY_MS, MINUTE_MS } from '@seaglass/domain/core';
 import { logger } from 'firebase-functions/logger';
 
+import { deliverSignInRequests, requestSignInCode } from '../../test-support/request-sign-in-code';
 import { createTestBackend } from '../../test-support/test-backend';
 import { addInvitation } from '../invitation';
 import { removeExpiredSignInRecords } from './remove-expired-sign-in-records';
@@ -20,7 +21,7 @@ const inviteUser = (user) =>
   context.firestore.runTransaction(async (transaction) =>
     addInvitation(context, transaction, user)
   );
-const sendRequest = (input = {}) => backend.call(requestCode, null, { email, ...input });
+const sendRequest = (input = {}) => requestSignInCode(backend, { email, ...input });
 const sendCode = (code, input = {}) =>
   backend.call(verifyCode, null, {
     email,
@@ -119,6 +120,12 @@ describe('requestCode', () => {
 
   it('replies as usual to an unknown address and sends nothing', async () => {
     expect(await sendRequest()).toEqual({});
+    expect(context.emailSender.sentEmails).toEqual([]);
+  });
+
+  it('replies without waiting for the mail server, whose delay would reveal an account', async () => {
+    await addActivePatient();
+    await backend.call(requestCode, null, { email });
     expect(context.emailSender.sentEmails).toEqual([]);
   });
 
@@ -234,10 +241,26 @@ describe('an invitation', () => {
     expect(outcome).toBe('invalid_invitation');
   });
 
+  it('keeps a sent sign-in code valid when a later request omits it', async () => {
+    const { inviteCode } = await addInvitedPatient();
+    await sendRequest({ inviteCode });
+    const code = getSentCode();
+    await sendRequest();
+    expect(await getOutcome(sendCode(code))).toBe('ok');
+  });
+
   it('is refused for another address', async () => {
     const { inviteCode } = await addInvitedPatient();
     const outcome = await getOutcome(sendRequest({ email: 'jon@example.com', inviteCode }));
     expect(outcome).toBe('invalid_invitation');
+  });
+
+  it('sends no code for a request whose invitation has since been replaced', async () => {
+    const { user, inviteCode } = await addInvitedPatient();
+    await backend.call(requestCode, null, { email, inviteCode });
+    await inviteUser(user);
+    await deliverSignInRequests(backend);
+    expect(context.emailSender.sentEmails).toEqual([]);
   });
 
   it('invalidates a sent sign-in code when it is replaced', async () => {
@@ -250,13 +273,15 @@ describe('an invitation', () => {
 
 describe('removeExpiredSignInRecords', () => {
   it('removes the expired records and keeps the others', async () => {
-    await sendRequest();
+    await sendWrongCodes(1);
+    await backend.call(requestCode, null, { email });
     context.clock.advanceTime(DAY_MS);
-    await sendRequest({ email: 'jon@example.com' });
+    await backend.call(requestCode, null, { email: 'jon@example.com' });
 
     await removeExpiredSignInRecords.run(context);
 
-    expect(await backend.listDocuments('signInCodes')).toHaveLength(1);
+    expect(await backend.listDocuments('signInCodes')).toEqual([]);
+    expect(await backend.listDocuments('signInRequests')).toHaveLength(1);
     expect(await backend.listDocuments('rateLimits')).toHaveLength(2);
   });
 });

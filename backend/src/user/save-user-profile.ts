@@ -1,13 +1,8 @@
-import {
-  COLLECTIONS,
-  getPatientPath,
-  getPatientSummaryPath,
-  getUserPath,
-} from '@seaglass/domain/core';
+import { COLLECTIONS, getPatientPath, getUserPath } from '@seaglass/domain/core';
 import { type Patient, listSearchTerms } from '@seaglass/domain/patient';
-import { getSummaryProfile } from '@seaglass/domain/summary';
 import { type User, type UserProfileInput, saveUserProfileContract } from '@seaglass/domain/user';
 
+import { writePatient } from '../assignment/care-team';
 import { readConsentVersion } from '../consent';
 import { type BackendContext, defineCallable, readQuery, runAuthorizedTransaction } from '../core';
 
@@ -38,8 +33,7 @@ async function savePatientProfile(
       isProfileComplete: stored.isProfileComplete || stored.consentVersion === consentVersion,
     };
     transaction.update(firestore.doc(getUserPath(patientId)), { displayName, timezone });
-    transaction.set(firestore.doc(getPatientPath(patientId)), patient);
-    transaction.update(firestore.doc(getPatientSummaryPath(patientId)), getSummaryProfile(patient));
+    writePatient(context, transaction, patient);
   });
 }
 

@@ -1,24 +1,18 @@
 import { z } from 'zod/v3';
 
-import { defineContract, emptySchema, idSchema, localDateSchema } from '../core';
+import { datePeriodSchema, defineContract, emptySchema, idSchema } from '../core';
 import { countDaysBetween } from '../time';
 
-export const MAX_ABSENCE_DAY_COUNT = 366;
+const MAX_ABSENCE_DAY_COUNT = 366;
 
 /** Both dates are included, in the expert's time zone. */
-export const absenceDatesSchema = z
-  .object({ startDate: localDateSchema, endDate: localDateSchema })
-  .refine(({ startDate, endDate }) => startDate <= endDate, {
+export const absenceDatesSchema = datePeriodSchema.refine(
+  ({ startDate, endDate }) => countDaysBetween(startDate, endDate) < MAX_ABSENCE_DAY_COUNT,
+  {
     path: ['endDate'],
-    message: "The last day can't be before the first day.",
-  })
-  .refine(
-    ({ startDate, endDate }) => countDaysBetween(startDate, endDate) < MAX_ABSENCE_DAY_COUNT,
-    {
-      path: ['endDate'],
-      message: 'An absence can last up to a year.',
-    }
-  );
+    message: 'An absence can last up to a year.',
+  }
+);
 export type AbsenceDates = z.infer<typeof absenceDatesSchema>;
 
 /** Sets the caller's absence, or clears it when `dates` is null. */

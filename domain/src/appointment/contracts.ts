@@ -15,6 +15,7 @@ export const APPOINTMENT_ERROR_MESSAGES = {
   slot_taken: 'Slot just taken',
   slot_unavailable: 'That time is no longer available. Please pick another.',
   appointment_limit: `Up to ${MAX_FUTURE_APPOINTMENT_COUNT} upcoming visits can be booked at a time. Attend or cancel one to book another.`,
+  rate_limited: 'Visits have been changed many times just now. Please try again in an hour.',
   time_conflict: 'Another visit is already booked at that time.',
   patient_inactive: 'Visits can be booked once the patient has an active account.',
   too_late_to_change:

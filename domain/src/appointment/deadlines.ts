@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../core';
 import { type Appointment, haveBothJoined } from './appointment';
 
-export const JOIN_LEAD_MS = 10 * MINUTE_MS;
-export const JOIN_GRACE_MS = 15 * MINUTE_MS;
+const JOIN_LEAD_MS = 10 * MINUTE_MS;
+const JOIN_GRACE_MS = 15 * MINUTE_MS;
 export const CANCELLATION_NOTICE_MS = 2 * HOUR_MS;
 /** How long a call may run past `endAt` before it counts as abandoned. */
 export const MAX_OVERRUN_MS = 2 * HOUR_MS;

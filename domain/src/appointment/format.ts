@@ -6,7 +6,7 @@ export interface TimeFormat {
 }
 
 /** Returns "14:30" or "2:30 PM". */
-export function formatStartTime(timestamp: number, format: TimeFormat): string {
+function formatStartTime(timestamp: number, format: TimeFormat): string {
   return formatLocalTime(getLocalTime(timestamp, format.timezone), format.uses24HourClock);
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { MINUTE_MS, defineContract, emptySchema, localDateSchema } from '../core';
+import { MINUTE_MS, datePeriodSchema, defineContract, emptySchema, localDateSchema } from '../core';
 
 export const SLOT_DURATION_MINUTES = 30;
 export const SLOT_DURATION_MS = SLOT_DURATION_MINUTES * MINUTE_MS;
@@ -39,13 +39,7 @@ const dateBlockSchema = z.object({
   isOpen: z.boolean(),
 });
 
-/** Both dates are included. */
-export const timeOffSchema = z
-  .object({ startDate: localDateSchema, endDate: localDateSchema })
-  .refine(({ startDate, endDate }) => startDate <= endDate, {
-    path: ['endDate'],
-    message: "The last day can't be before the first day.",
-  });
+export const timeOffSchema = datePeriodSchema;
 export type TimeOff = z.infer<typeof timeOffSchema>;
 
 /** Local times in the expert's time zone. Time off overrides a date block, and that a weekly one. */

@@ -10,6 +10,7 @@ export const COLLECTIONS = {
   auditLogEntries: 'auditLogEntries',
   config: 'config',
   // No client can read or write the collections below.
+  signInRequests: 'signInRequests',
   signInCodes: 'signInCodes',
   invitations: 'invitations',
   dataKeys: 'dataKeys',

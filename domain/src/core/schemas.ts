@@ -8,6 +8,14 @@ export const timestampSchema = z.number().int().nonnegative().max(8.64e15);
 
 export const localDateSchema = z.string().date('Enter the date as YYYY-MM-DD.');
 
+/** Both dates are included. */
+export const datePeriodSchema = z
+  .object({ startDate: localDateSchema, endDate: localDateSchema })
+  .refine(({ startDate, endDate }) => startDate <= endDate, {
+    path: ['endDate'],
+    message: "The last day can't be before the first day.",
+  });
+
 export const localTimeSchema = z
   .string()
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter the time as HH:mm, such as 09:00.');

@@ -52,7 +52,7 @@ export function listDoseSlots(
   }));
 }
 
-export function getDoseLogId(medicationId: string, localDate: string, localTime: string): string {
+function getDoseLogId(medicationId: string, localDate: string, localTime: string): string {
   return `${medicationId}_${localDate}_${localTime}`;
 }
 

@@ -11,7 +11,7 @@ export interface DoseState {
   now: number;
 }
 
-export function findNearestDose(doses: DoseLog[], timestamp: number): DoseLog | undefined {
+function findNearestDose(doses: DoseLog[], timestamp: number): DoseLog | undefined {
   const getDistance = (dose: DoseLog): number => Math.abs(dose.scheduledAt - timestamp);
   return [...doses].sort((first, second) => getDistance(first) - getDistance(second))[0];
 }

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../core';
 import type { Patient } from '../patient';
 import type { RiskFlag, RiskFlagSource } from '../risk-flag';
+import type { User } from '../user';
 
 const URGENT_REMINDER_DELAY_MS = 30 * MINUTE_MS;
 const URGENT_ESCALATION_INTERVAL_MS = 2 * HOUR_MS;
@@ -17,6 +18,12 @@ export function hasAvailableExpert(patient: CareTeam): boolean {
   return listAvailableExpertIds(patient).length > 0;
 }
 
+/** An invited expert has never signed in, and a deactivated one no longer can. */
+export function hasActiveExpert(patient: CareTeam, staff: Pick<User, 'id' | 'status'>[]): boolean {
+  const expertIds = listAvailableExpertIds(patient);
+  return staff.some(({ id, status }) => status === 'active' && expertIds.includes(id));
+}
+
 function getEscalationInterval(source: RiskFlagSource): number {
   return source === 'phq9_item9' ? URGENT_ESCALATION_INTERVAL_MS : DAY_MS;
 }
@@ -29,11 +36,6 @@ export function getNextAlertAt({ source, alertsStartedAt }: AlertSchedule, now: 
   }
   const intervalMs = getEscalationInterval(source);
   return alertsStartedAt + (Math.floor(elapsedMs / intervalMs) + 1) * intervalMs;
-}
-
-/** The `nextAlertAt` of a flag whose count starts at `now`. With no expert, it is due at once. */
-export function getFirstAlertAt(source: RiskFlagSource, patient: CareTeam, now: number): number {
-  return hasAvailableExpert(patient) ? getNextAlertAt({ source, alertsStartedAt: now }, now) : now;
 }
 
 /** True once a step alerts the admins although an expert is available. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { DAY_MS } from '../core';
-import { getNextAlertAt, hasAvailableExpert } from './escalation';
+import { getNextAlertAt, hasActiveExpert } from './escalation';
 import { isChannelEnabled } from './preferences';
 import { pushDataSchema, pushRegistrationSchema } from './push';
 import { getSupportState } from './support';
@@ -23,7 +23,9 @@ describe('escalation', () => {
   it('counts a covering expert as available', () => {
     const expertAbsence = { endDate: '2027-01-20', coveringExpertId: 'cover' };
     expect(
-      hasAvailableExpert({ assignedExpertId: 'own', expertIds: ['own', 'cover'], expertAbsence })
+      hasActiveExpert({ assignedExpertId: 'own', expertIds: ['own', 'cover'], expertAbsence }, [
+        { id: 'cover', status: 'active' },
+      ])
     ).toBe(true);
   });
 });

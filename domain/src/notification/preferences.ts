@@ -37,7 +37,7 @@ export function isChannelEnabled(
   return isKindMandatory(kind) || (preferences[kind]?.[channel] ?? true);
 }
 
-export const notificationPreferenceSchema = z.object({
+const notificationPreferenceSchema = z.object({
   kind: z
     .enum(NOTIFICATION_KINDS)
     .refine((kind): boolean => !isKindMandatory(kind), 'These alerts are always on.'),

@@ -43,7 +43,7 @@ export const pushDataSchema = z.object({
 });
 export type PushData = z.infer<typeof pushDataSchema>;
 
-export const pushConfigSchema = z.object({
+const pushConfigSchema = z.object({
   isPhonePushEnabled: z.boolean(),
   /** Null when Web Push is not configured. */
   webPushPublicKey: z.string().nullable(),

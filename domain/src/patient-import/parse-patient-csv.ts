@@ -4,7 +4,7 @@ import { type CsvTable, readCsvTable } from './csv-table';
 import { type DateOrder, inferDateOrder, isAmbiguousDate, readDate } from './date-spellings';
 import { parseRow } from './parse-row';
 
-export const MAX_IMPORT_ROW_COUNT = 5000;
+const MAX_IMPORT_ROW_COUNT = 5000;
 export const MAX_IMPORT_BYTE_COUNT = 5 * 1024 * 1024;
 
 export const IMPORT_FILE_MESSAGES = {

@@ -15,7 +15,7 @@ const submissionFieldsSchema = z.object({
   submittedAt: timestampSchema,
 });
 
-export const questionnaireSubmissionSchema = submissionFieldsSchema.superRefine(
+const questionnaireSubmissionSchema = submissionFieldsSchema.superRefine(
   ({ type, answers }, context) => {
     const message = findAnswersError(type, answers);
     if (message) context.addIssue({ code: 'custom', path: ['answers'], message });
@@ -23,7 +23,7 @@ export const questionnaireSubmissionSchema = submissionFieldsSchema.superRefine(
 );
 export type QuestionnaireSubmission = z.infer<typeof questionnaireSubmissionSchema>;
 
-export const questionnaireResponseSchema = submissionFieldsSchema.extend({
+const questionnaireResponseSchema = submissionFieldsSchema.extend({
   patientId: idSchema,
   total: z.number(),
   band: z.string(),

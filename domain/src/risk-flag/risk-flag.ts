@@ -24,7 +24,7 @@ export interface RiskFlag {
   createdAt: number;
   /** Escalation counts from this time: the arrival, or the latest assignment. */
   alertsStartedAt: number;
-  /** When the next escalation step is due. Null once acknowledged. */
+  /** When the next step is due, which at first is `alertsStartedAt`. Null once acknowledged. */
   nextAlertAt: number | null;
   acknowledgedBy: string | null;
   acknowledgedByName: string | null;

@@ -7,7 +7,7 @@ export const SIGN_IN_CODE_LENGTH = 6;
 export const signInCodeSchema = z.string().regex(/^\d{6}$/, 'Enter the 6-digit code.');
 
 /** Patients sign in on the phone, and staff in the portal. */
-export const clientTypeSchema = z.enum(['phone', 'portal']);
+const clientTypeSchema = z.enum(['phone', 'portal']);
 export type ClientType = z.infer<typeof clientTypeSchema>;
 
 const SIGN_IN_ERROR_MESSAGES = {

@@ -4,7 +4,7 @@ import { addDays, countDaysBetween, getLocalDate, listDates } from '../time';
 import { compareFlags } from './flag-priority';
 import { SUMMARY_MOOD_DAY_COUNT, type PatientSummary } from './patient-summary';
 
-export const INACTIVITY_DAY_COUNT = 7;
+const INACTIVITY_DAY_COUNT = 7;
 const ADHERENCE_DAY_COUNT = 28;
 
 /** A summary, with its flags in priority order and the figures that depend on the current time. */

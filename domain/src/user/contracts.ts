@@ -12,7 +12,7 @@ import {
 } from '../core';
 import { timezoneSchema } from '../time';
 
-export const emergencyContactSchema = z.object({
+const emergencyContactSchema = z.object({
   name: createTextSchema("The contact's name", 100).min(1, "Enter the contact's name."),
   phone: phoneSchema,
 });

@@ -33,3 +33,7 @@ export function getShortName(displayName: string): string {
   const hasTitle = /^(dr|prof|mr|mrs|ms|mx)\.?$/i.test(firstWord) && otherWords.length > 0;
   return hasTitle ? `${firstWord} ${otherWords[otherWords.length - 1]}` : firstWord;
 }
+
+export function isActiveAdmin({ role, status }: Pick<User, 'role' | 'status'>): boolean {
+  return role === 'admin' && status === 'active';
+}
