@@ -3,14 +3,12 @@ import fc from 'fast-check';
 import { detectCrisisLanguage } from '.';
 import { compilePhrases } from './compile-phrases';
 import { normalizeText } from './normalize-text';
-import { ACTION_RULES } from './rules/actions';
 import { EXCLUSIONS } from './rules/exclusions';
-import { IDEATION_RULES } from './rules/ideation';
-import { INDIRECT_RULES } from './rules/indirect';
+import { STATEMENTS } from './rules/statements';
 import { SIGNALS } from './rules/weights';
 
-const ALL_PHRASES = [IDEATION_RULES, ACTION_RULES, INDIRECT_RULES, EXCLUSIONS, SIGNALS].flatMap(
-  (groups) => Object.values(groups).flat()
+const ALL_PHRASES = [STATEMENTS, EXCLUSIONS, SIGNALS].flatMap((groups) =>
+  Object.values(groups).flat()
 );
 
 it.each([

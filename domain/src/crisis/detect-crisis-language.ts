@@ -1,9 +1,7 @@
 import { compilePhrases } from './compile-phrases';
 import { normalizeText, removeAdverbs } from './normalize-text';
-import { ACTION_RULES } from './rules/actions';
 import { EXCLUSIONS } from './rules/exclusions';
-import { IDEATION_RULES } from './rules/ideation';
-import { INDIRECT_RULES } from './rules/indirect';
+import { STATEMENTS } from './rules/statements';
 import {
   ANCHOR_SIGNALS,
   LONG_TEXT_SCORE_THRESHOLD,
@@ -28,9 +26,7 @@ let compiledRules: CompiledRules | undefined;
 function getCompiledRules(): CompiledRules {
   compiledRules ??= {
     exclusions: Object.values(EXCLUSIONS).map((phrases) => compilePhrases(phrases, 'g')),
-    statements: [IDEATION_RULES, ACTION_RULES, INDIRECT_RULES]
-      .flatMap(Object.values)
-      .map((phrases) => compilePhrases(phrases)),
+    statements: Object.values(STATEMENTS).map((phrases) => compilePhrases(phrases)),
     signals: (Object.keys(SIGNALS) as Signal[]).map((name) => ({
       name,
       pattern: compilePhrases(SIGNALS[name]),

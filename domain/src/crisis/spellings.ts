@@ -65,6 +65,8 @@ export const VARIANTS: Record<string, string> = {
   dying: 'dieing',
   everyone: 'everybody every1 evry1',
   anyone: 'anybody any1',
+  something: 'smth sth somethin',
+  hate: 'h8',
   someone: 'somebody some1',
   nobody: 'noone no1',
   for: '4',
@@ -83,6 +85,7 @@ export const VARIANTS: Record<string, string> = {
   'self harm': 'sh selfharm selfharming selfharmed shing nssi',
   suicide: 'sewerslide sewercide seppuku suiside sucide suicde suacide suecide suiced ctb',
   suicidal: 'sewerslidal suisidal sucidal suicidle suicidial suacidal',
+  'want to die': 'wanttodie wannadie',
   'kill myself': 'kms kmsing killmyself',
   this: 'dis',
   the: 'teh da',
@@ -117,6 +120,7 @@ export const SPLIT_WORDS: Record<string, string> = {
   'sui cide': 'suicide',
   'sui cidal': 'suicidal',
   'un alive': 'unalive',
+  'keep on living': 'keep living',
   'better of dead': 'better off dead',
   'better of without': 'better off without',
   'kind of': '',
@@ -130,7 +134,8 @@ export const KEY_WORDS = `suicide suicidal myself overdose overdosed anymore eve
   want live life alive done tired gone hurt cut all`.split(/\s+/);
 
 /** Words that change no rule's meaning. Dropping them lets a rule ignore where they stand. */
-export const FILLER_WORDS = `just jus really rly literally honestly genuinely seriously actually
+export const FILLER_WORDS =
+  `just jus really rly rlly rllly literally honestly genuinely seriously actually
   simply truly totally completely absolutely basically definitely probably prob prolly maybe perhaps
   already kinda sorta lowkey highkey deadass legit even very quietly secretly fucking fuckin fking fkn
   freaking effing bloody damn goddamn tbh ngl fr lol lmao haha um uh`.split(/\s+/);
