@@ -122,12 +122,13 @@ describe('syncing', () => {
     expect(phone.server.setDocument).not.toHaveBeenCalled();
   });
 
-  it('reads nothing when iOS renders the app in the background', async () => {
-    const { phone, restartApp } = await renderWithSteps();
+  it('reads nothing on reconnecting while the app is in the background', async () => {
+    const { phone, setOnline } = await renderWithSteps();
     const { currentState } = AppState;
     phone.healthSource.read.mockClear();
+    await setOnline(false);
     AppState.currentState = 'background';
-    await restartApp('/health');
+    await setOnline(true);
     AppState.currentState = currentState;
     expect(phone.healthSource.read).not.toHaveBeenCalled();
   });
