@@ -21,6 +21,8 @@ export default defineConfig({
         '--disable-component-update',
         '--disable-sync',
         '--disable-quic',
+        // After a connection error the Firestore SDK probes a Google host.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE *.localhost',
         // These let two pages hold a real WebRTC call on loopback, with no camera or ICE server.
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
