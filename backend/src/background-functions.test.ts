@@ -2,6 +2,7 @@ import { DAY_MS } from '@seaglass/domain/core';
 
 import { createAdminScenario } from '../test-support/admin-scenario';
 import { createJobScenarios } from '../test-support/job-scenarios';
+import { runOverlapping } from '../test-support/run-overlapping';
 import { createTestBackend } from '../test-support/test-backend';
 import { createTriggerScenarios } from '../test-support/trigger-scenarios';
 import { jobs, triggers } from './features';
@@ -25,22 +26,10 @@ async function arrangeScenario({ name, run, handle }) {
   return { ...scenario, run: (runContext) => (run ?? handle)(runContext, change) };
 }
 
-/**
- * Starts two runs at once and holds the second one's transactions until the first has ended. The
- * second then acts on outdated query results, without the emulator's slow lock conflict.
- */
-function runOverlapping(run) {
-  const firstRun = run(context);
-  const firestore = Object.create(context.firestore);
-  firestore.runTransaction = (update) =>
-    firstRun.then(() => context.firestore.runTransaction(update));
-  return Promise.all([firstRun, run({ ...context, firestore })]);
-}
-
 describe.each([...triggers, ...jobs])('$name', (definition) => {
   it('gives the result of one run when it overlaps itself and then repeats', async () => {
     const { run, readResult, expected } = await arrangeScenario(definition);
-    await runOverlapping(run);
+    await runOverlapping(context, run);
     await run(context);
     expect(await readResult()).toEqual(expected);
   });

@@ -2,7 +2,7 @@ import { AppError, ROLES } from '@seaglass/domain/core';
 import fc from 'fast-check';
 
 import { CALLABLE_EXAMPLES } from '../test-support/callable-examples';
-import { readAllDocuments } from '../test-support/read-all-documents';
+import { scanFirestore } from '../test-support/database-scan';
 import { createTestBackend } from '../test-support/test-backend';
 import { callables } from './features';
 
@@ -101,7 +101,7 @@ describe('input', () => {
 
   async function expectInvalidInputs(listInputs) {
     const users = await addUsers();
-    const documentsBefore = await readAllDocuments(backend.context.firestore);
+    const documentsBefore = await scanFirestore(backend.context.firestore);
     for (const { name, callable, roles, input } of cases) {
       const outcomes = await Promise.all(
         listInputs(input).map(async ([path, data]) => [
@@ -112,7 +112,7 @@ describe('input', () => {
       );
       expect(outcomes.filter(([, , outcome]) => outcome !== 'invalid_input')).toEqual([]);
     }
-    expect(await readAllDocuments(backend.context.firestore)).toEqual(documentsBefore);
+    expect(await scanFirestore(backend.context.firestore)).toEqual(documentsBefore);
   }
 
   it('refuses an oversized value in any field, and changes nothing', () =>

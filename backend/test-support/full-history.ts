@@ -100,7 +100,7 @@ export async function createFullHistory(backend) {
     }
   }
 
-  async function useCareFeatures() {
+  async function callCareFeatures() {
     await call('setSafetyPlanSharing', patient, { isShared: true });
     await call('setCompanionConsent', patient, { isAccepted: true });
     await call('sendChatMessage', patient, { messageId: 'chat', text: CHAT_TEXT });
@@ -129,7 +129,7 @@ export async function createFullHistory(backend) {
   }
 
   await writeFromPhone();
-  await useCareFeatures();
+  await callCareFeatures();
   await bookVisit('call', START_AT);
   await bookVisit('upcoming', START_AT + 48 * HOUR_MS);
   await runTriggers();

@@ -1,6 +1,6 @@
 import { COLLECTIONS } from '@seaglass/domain/core';
 import type { DeviceToken } from '@seaglass/domain/notification';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
 import type { BackendSettings } from '../core/settings';
@@ -40,6 +40,14 @@ export function createDevicePushGateway(
     }
   }
 
+  /** The installation may have registered a new token while the push was under way. */
+  function deleteToken(reference: DocumentReference, pushId: string): Promise<void> {
+    return firestore.runTransaction(async (transaction) => {
+      const snapshot = await transaction.get(reference);
+      if (snapshot.get('pushId') === pushId) transaction.delete(reference);
+    });
+  }
+
   return {
     config: { isPhonePushEnabled: sendToPhone !== null, webPushPublicKey: publicKey ?? null },
 
@@ -52,7 +60,7 @@ export function createDevicePushGateway(
           .map(async (snapshot) => {
             const token = snapshot.data() as DeviceToken;
             const outcome = await sendToDevice(token, { title, body, data });
-            if (outcome === 'unregistered') await snapshot.ref.delete();
+            if (outcome === 'unregistered') await deleteToken(snapshot.ref, token.pushId);
             return { id: snapshot.id, outcome };
           })
       );

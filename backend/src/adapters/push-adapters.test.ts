@@ -30,7 +30,7 @@ function createRelayResponse(error?, counts = 1) {
 }
 
 describe('the push relay transport', () => {
-  function send(platform = 'ios', timeoutMs?) {
+  function sendPush(platform = 'ios', timeoutMs?) {
     const options = {
       url: relay.url,
       bearerToken: 'secret',
@@ -42,7 +42,7 @@ describe('the push relay transport', () => {
 
   it('posts an iOS push with the bearer token and the APNs topic', async () => {
     relay.response = createRelayResponse();
-    expect(await send('ios')).toBe('sent');
+    expect(await sendPush('ios')).toBe('sent');
     const [{ url, headers, body }] = relay.requests;
     expect([url, headers.authorization]).toEqual(['/api/push', 'Bearer secret']);
     expect(JSON.parse(body).notifications).toMatchObject([
@@ -58,7 +58,7 @@ describe('the push relay transport', () => {
 
   it('posts an Android push without a topic, which FCM would broadcast', async () => {
     relay.response = createRelayResponse();
-    await send('android');
+    await sendPush('android');
     const [notification] = JSON.parse(relay.requests[0].body).notifications;
     expect([notification.platform, notification.topic]).toEqual([2, undefined]);
   });
@@ -67,7 +67,7 @@ describe('the push relay transport', () => {
     'reports an unregistered token for "%s"',
     async (error) => {
       relay.response = createRelayResponse(error);
-      expect(await send()).toBe('unregistered');
+      expect(await sendPush()).toBe('unregistered');
     }
   );
 
@@ -81,16 +81,16 @@ describe('the push relay transport', () => {
     ['a 500', { status: 500 }, 'HTTP 500'],
   ])('rejects on %s', async (_, response, expectedError) => {
     relay.response = response;
-    await expect(send()).rejects.toThrow(expectedError);
+    await expect(sendPush()).rejects.toThrow(expectedError);
   });
 
   it('rejects on a timeout', async () => {
-    await expect(send('ios', 50)).rejects.toMatchObject({ name: 'TimeoutError' });
+    await expect(sendPush('ios', 50)).rejects.toMatchObject({ name: 'TimeoutError' });
   });
 });
 
 describe('the Web Push transport', () => {
-  function send(timeoutMs?) {
+  function sendPush(timeoutMs?) {
     const transport = createWebPushTransport({
       subject: 'https://portal.example',
       ...vapidKeys,
@@ -101,7 +101,7 @@ describe('the Web Push transport', () => {
 
   it("posts a signed push that the browser's key decrypts", async () => {
     pushService.response = { status: 201 };
-    expect(await send()).toBe('sent');
+    expect(await sendPush()).toBe('sent');
     const [{ headers, body }] = pushService.requests;
     expect(headers.authorization).toContain(`k=${vapidKeys.publicKey}`);
     const text = decrypt(body, {
@@ -114,16 +114,16 @@ describe('the Web Push transport', () => {
 
   it.each([404, 410])('reports an unregistered subscription on %i', async (status) => {
     pushService.response = { status };
-    expect(await send()).toBe('unregistered');
+    expect(await sendPush()).toBe('unregistered');
   });
 
   it('rejects on a 500', async () => {
     pushService.response = { status: 500 };
-    await expect(send()).rejects.toThrow('HTTP 500');
+    await expect(sendPush()).rejects.toThrow('HTTP 500');
   });
 
   it('rejects on a timeout', async () => {
-    await expect(send(50)).rejects.toMatchObject({ name: 'TimeoutError' });
+    await expect(sendPush(50)).rejects.toMatchObject({ name: 'TimeoutError' });
   });
 });
 
@@ -139,7 +139,7 @@ describe('the device push gateway', () => {
     });
   }
 
-  function send(gateway, excludedInstallationIds = []) {
+  function sendPush(gateway, excludedInstallationIds = []) {
     return gateway.send('user-1', message.title, message.body, data, excludedInstallationIds);
   }
 
@@ -155,12 +155,15 @@ describe('the device push gateway', () => {
   it('reaches one device of the user although another fails', async () => {
     relay.response = createRelayResponse();
     pushService.response = { status: 500 };
-    expect(await send(createGateway())).toEqual({ installationIds: ['phone'], hasFailure: true });
+    expect(await sendPush(createGateway())).toEqual({
+      installationIds: ['phone'],
+      hasFailure: true,
+    });
   });
 
   it('leaves out the devices that already have the push', async () => {
     pushService.response = { status: 201 };
-    expect(await send(createGateway(), ['phone'])).toEqual({
+    expect(await sendPush(createGateway(), ['phone'])).toEqual({
       installationIds: ['browser'],
       hasFailure: false,
     });
@@ -169,13 +172,24 @@ describe('the device push gateway', () => {
   it('deletes the tokens that are reported unregistered', async () => {
     relay.response = createRelayResponse('Unregistered');
     pushService.response = { status: 410 };
-    await send(createGateway());
+    await sendPush(createGateway());
     expect(await backend.listDocuments('deviceTokens')).toMatchObject([{ id: 'other' }]);
+  });
+
+  it('keeps a token that was replaced while its predecessor was being sent to', async () => {
+    const tokens = backend.context.firestore.collection('deviceTokens');
+    const { docs } = await tokens.where('platform', '==', 'web').get();
+    jest.spyOn(global, 'fetch').mockImplementation(async () => {
+      await docs[0].ref.update({ pushId: 'replacement' });
+      return new Response(null, { status: 410 });
+    });
+    await sendPush(createGateway()).finally(() => jest.mocked(fetch).mockRestore());
+    expect((await docs[0].ref.get()).exists).toBe(true);
   });
 
   it('says that push is off, and fails nothing, when no service is configured', async () => {
     const gateway = createDevicePushGateway(backend.context.firestore, {});
     expect(gateway.config).toEqual({ isPhonePushEnabled: false, webPushPublicKey: null });
-    expect(await send(gateway)).toEqual({ installationIds: [], hasFailure: false });
+    expect(await sendPush(gateway)).toEqual({ installationIds: [], hasFailure: false });
   });
 });

@@ -134,13 +134,13 @@ describe('invitation codes', () => {
 });
 
 describe('archivePatient', () => {
-  function archive(patientId = clinic.patient.id) {
+  function archiveAsAdmin(patientId = clinic.patient.id) {
     return clinic.callAsAdmin(archivePatient, { patientId });
   }
 
   it('is refused while a flag is open', async () => {
     await clinic.raiseItem9Flag();
-    await expect(archive()).rejects.toMatchObject({ reason: 'flag_open' });
+    await expect(archiveAsAdmin()).rejects.toMatchObject({ reason: 'flag_open' });
   });
 
   it("cancels appointments, stops doses and ends the expert's access", async () => {
@@ -148,7 +148,7 @@ describe('archivePatient', () => {
     const medication = buildMedication({ patientId: clinic.patient.id });
     const medicationPath = getPatientDocumentPath(clinic.patient.id, 'medications', medication.id);
     await backend.write(medicationPath, medication);
-    await archive();
+    await archiveAsAdmin();
 
     expect((await clinic.getAppointment(appointment.id)).status).toBe('cancelled');
     expect(await backend.getDocument(medicationPath)).toMatchObject({ active: false });
@@ -156,7 +156,7 @@ describe('archivePatient', () => {
   });
 
   it('ends sessions, which a restore does not bring back', async () => {
-    await archive();
+    await archiveAsAdmin();
     await clinic.callAsAdmin(restorePatient, { patientId: clinic.patient.id });
     expect((await clinic.getUser(clinic.patient.id)).status).toBe('active');
     await expect(backend.call(getDataKey, clinic.patient)).rejects.toMatchObject({
@@ -166,7 +166,7 @@ describe('archivePatient', () => {
 
   it('restores a patient who never signed in as invited, without the old code', async () => {
     const invitation = await invitePatient();
-    await archive(invitation.userId);
+    await archiveAsAdmin(invitation.userId);
     await clinic.callAsAdmin(restorePatient, { patientId: invitation.userId });
     expect((await clinic.getUser(invitation.userId)).status).toBe('invited');
     expect(await clinic.isCodeLive(invitation)).toBe(false);

@@ -15,7 +15,7 @@ async function requestAppointment(startAt = START_AT, patientFields = {}) {
   input = { appointmentId: await scenario.book(slot), slotId: slot.id, note: 'In court that day' };
 }
 
-async function reschedule() {
+async function rescheduleAsPatient() {
   const slot = await scenario.addSlot(START_AT + DAY_MS);
   await backend.call(rescheduleAppointment, scenario.patient, { ...input, slotId: slot.id });
 }
@@ -35,7 +35,7 @@ describe('answering a request', () => {
   });
 
   it('refuses to confirm a time that the patient has since changed', async () => {
-    await reschedule();
+    await rescheduleAsPatient();
     await expect(backend.call(confirmAppointment, scenario.expert, input)).rejects.toMatchObject({
       reason: 'appointment_changed',
     });
@@ -89,7 +89,7 @@ describe('answering a request', () => {
 
   it('updates and cancels the calendar event of the confirmation', async () => {
     await backend.call(confirmAppointment, scenario.expert, input);
-    await reschedule();
+    await rescheduleAsPatient();
     await backend.call(cancelAppointment, scenario.patient, input);
     const properties = (await listCalendarEvents()).map(({ content }) =>
       content.match(/^(METHOD|UID|SEQUENCE|SUMMARY|STATUS):.*$/gm)

@@ -120,18 +120,18 @@ describe('the rate limit', () => {
   it("refuses a patient's eleventh request in an hour, counting bookings and moves", async () => {
     const slots = [slot, await scenario.addSlot(START_AT + DAY_MS)];
     const appointmentId = await scenario.book(slot);
-    const reschedule = ({ id: slotId }) =>
+    const rescheduleAsPatient = ({ id: slotId }) =>
       backend.call(rescheduleAppointment, scenario.patient, { appointmentId, slotId });
-    for (let count = 1; count < 10; count += 1) await reschedule(slots[count % 2]);
+    for (let count = 1; count < 10; count += 1) await rescheduleAsPatient(slots[count % 2]);
 
-    await expect(reschedule(slot)).rejects.toMatchObject({ reason: 'rate_limited' });
+    await expect(rescheduleAsPatient(slot)).rejects.toMatchObject({ reason: 'rate_limited' });
     await expect(scenario.book(slot)).rejects.toMatchObject({ reason: 'rate_limited' });
     await expect(scenario.book(slot, scenario.expert)).resolves.toBeDefined();
   });
 });
 
 describe('rescheduleAppointment', () => {
-  function reschedule(appointmentId) {
+  function rescheduleAsPatient(appointmentId) {
     return backend.call(rescheduleAppointment, scenario.patient, {
       appointmentId,
       slotId: slot.id,
@@ -141,7 +141,7 @@ describe('rescheduleAppointment', () => {
   it('swaps the slots and returns to requested, also at the limit', async () => {
     const { id, slotId } = await scenario.addAppointment({ startAt: START_AT + DAY_MS });
     await scenario.addAppointment({ startAt: START_AT + 2 * DAY_MS });
-    await reschedule(id);
+    await rescheduleAsPatient(id);
     expect(await scenario.getAppointment(id)).toMatchObject({
       status: 'requested',
       startAt: START_AT,
@@ -153,14 +153,16 @@ describe('rescheduleAppointment', () => {
   it('keeps the old time when the new slot is taken', async () => {
     const appointment = await scenario.addAppointment({ startAt: START_AT + DAY_MS });
     await scenario.book(slot, await backend.addPatient({ expert: scenario.expert }));
-    await expect(reschedule(appointment.id)).rejects.toMatchObject({ reason: 'slot_taken' });
+    await expect(rescheduleAsPatient(appointment.id)).rejects.toMatchObject({
+      reason: 'slot_taken',
+    });
     expect(await scenario.getAppointment(appointment.id)).toEqual(appointment);
   });
 
   it('changes nothing when it is retried', async () => {
     const { id } = await scenario.addAppointment({ startAt: START_AT + DAY_MS });
-    await reschedule(id);
-    await reschedule(id);
+    await rescheduleAsPatient(id);
+    await rescheduleAsPatient(id);
     expect((await scenario.getAppointment(id)).history).toHaveLength(2);
   });
 });

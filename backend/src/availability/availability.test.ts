@@ -2,6 +2,7 @@ import { type AvailabilitySlot, EMPTY_AVAILABILITY } from '@seaglass/domain/avai
 import { COLLECTIONS, DAY_MS, HOUR_MS, getUserPath } from '@seaglass/domain/core';
 
 import { START_AT, createAppointmentScenario } from '../../test-support/appointment-scenario';
+import { runOverlapping } from '../../test-support/run-overlapping';
 import { createTestBackend } from '../../test-support/test-backend';
 import { cancelAppointment } from '../appointment/answer-appointment';
 import { generateSlots, saveAvailability, syncExpertSlots } from '.';
@@ -66,7 +67,7 @@ describe('generateSlots', () => {
 
   it("catches up once when two runs overlap after a week's outage", async () => {
     backend.context.clock.advanceTime(7 * DAY_MS);
-    await Promise.all([generateSlots.run(backend.context), generateSlots.run(backend.context)]);
+    await runOverlapping(backend.context, generateSlots.run);
     const slots = await listSlots();
     expect(slots).toHaveLength(8);
     expect(slots[0]).toMatchObject({ startAt: START_AT + 7 * DAY_MS });

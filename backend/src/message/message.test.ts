@@ -51,7 +51,7 @@ async function getThreadSummary() {
   return (await backend.getDocument(getPatientSummaryPath(patient.id))).thread;
 }
 
-function markRead(reader, lastReceivedAt = PENDING_RECEIVED_AT) {
+function markThreadRead(reader, lastReceivedAt = PENDING_RECEIVED_AT) {
   return backend.call(markMessagesRead, reader, { patientId: patient.id, lastReceivedAt });
 }
 
@@ -108,27 +108,27 @@ describe('markMessagesRead', () => {
   it("marks only the other side's messages", async () => {
     await sendMessage(patient, 'a');
     await sendMessage(expert, 'b');
-    await markRead(expert);
+    await markThreadRead(expert);
     expect((await listMessages()).map(({ readAt }) => readAt !== null)).toEqual([true, false]);
   });
 
   it('leaves a message unread that arrived after the last one on screen', async () => {
     await sendMessage(patient, 'a');
     await sendMessage(patient, 'b');
-    await markRead(expert, (await listMessages())[0].receivedAt);
+    await markThreadRead(expert, (await listMessages())[0].receivedAt);
     expect(await getThreadSummary()).toMatchObject({ unreadCount: 1 });
   });
 
   it("marks the reader's message notifications read", async () => {
     await sendMessage(expert, 'a');
-    await markRead(patient);
+    await markThreadRead(patient);
     expect(await backend.listDocuments(getNotificationsPath(patient.id))).toMatchObject([
       { readAt: context.clock.getCurrentTime() },
     ]);
   });
 
   it('refuses an expert who is not assigned', async () => {
-    await expect(markRead(await backend.addExpert())).rejects.toMatchObject({
+    await expect(markThreadRead(await backend.addExpert())).rejects.toMatchObject({
       reason: 'permission_denied',
     });
   });
@@ -150,7 +150,7 @@ describe('the unread e-mail', () => {
 
   it('is not sent for a message that was read', async () => {
     await sendMessage(patient, 'a');
-    await markRead(expert);
+    await markThreadRead(expert);
     expect(await listEmailRecipientsAfter(15)).toEqual([]);
   });
 

@@ -162,7 +162,7 @@ it("marks all of the caller's notifications read", async () => {
 });
 
 describe('device tokens', () => {
-  function register(user, installationId, pushId = 'token-1') {
+  function registerToken(user, installationId, pushId = 'token-1') {
     const registration = { platform: 'ios', pushId };
     return backend.call(registerDeviceToken, user, { installationId, registration });
   }
@@ -172,8 +172,8 @@ describe('device tokens', () => {
     ['a reinstall that kept the token', 'phone-2'],
   ])('E27: gives the phone to the second patient on %s', async (_, installationId) => {
     const [first, second] = await Promise.all([backend.addPatient(), backend.addPatient()]);
-    await register(first, 'phone-1');
-    await register(second, installationId);
+    await registerToken(first, 'phone-1');
+    await registerToken(second, installationId);
     expect(await backend.listDocuments('deviceTokens')).toMatchObject([
       { userId: second.id, patientId: second.id },
     ]);
@@ -181,7 +181,7 @@ describe('device tokens', () => {
 
   it("removes the caller's token and never another user's", async () => {
     const [owner, other] = await Promise.all([backend.addPatient(), backend.addPatient()]);
-    await register(owner, 'phone-1');
+    await registerToken(owner, 'phone-1');
     await backend.call(removeDeviceToken, other, { installationId: 'phone-1' });
     expect(await backend.listDocuments('deviceTokens')).toHaveLength(1);
     await backend.call(removeDeviceToken, owner, { installationId: 'phone-1' });
@@ -190,9 +190,9 @@ describe('device tokens', () => {
 
   it('removes every token of one user', async () => {
     const [owner, other] = await Promise.all([backend.addPatient(), backend.addPatient()]);
-    await register(owner, 'phone-1', 'token-1');
-    await register(owner, 'phone-2', 'token-2');
-    await register(other, 'phone-3', 'token-3');
+    await registerToken(owner, 'phone-1', 'token-1');
+    await registerToken(owner, 'phone-2', 'token-2');
+    await registerToken(other, 'phone-3', 'token-3');
     await removeDeviceTokens(context, owner.id);
     expect(await backend.listDocuments('deviceTokens')).toMatchObject([{ id: 'phone-3' }]);
   });
