@@ -9,7 +9,6 @@ export const TOPIC_SIGNALS = {
     'alive | exist | existing | existence | born | surviv* | (this | the) (earth | planet)',
     'this world | this life',
   ],
-  lifeWord: ['life | live | living | lived | future | (get | grow | getting | growing) old'],
   endWord: [
     `(end | ending | ends | stop | cease | exit | quit | over | done | finished | out | go | leave
       | leaving | sink | rest) (. | it | this | all | everything | forever | for good | soon

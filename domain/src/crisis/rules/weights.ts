@@ -94,10 +94,9 @@ export const SIGNAL_WEIGHTS: Record<Signal, number> = {
   // Topics and contexts
   deathWord: 3,
   aliveWord: 3,
-  lifeWord: 0,
   endWord: 3,
   stayWord: 3,
-  goneWord: 0,
+  goneWord: 0, // It only anchors the window.
   permanenceWord: 3,
   limitWord: 5,
   imminenceWord: 3,
