@@ -1,9 +1,10 @@
-import { hasAvailableExpert } from '@seaglass/domain/notification';
+import { hasActiveExpert } from '@seaglass/domain/notification';
 import type { Patient } from '@seaglass/domain/patient';
 import type { RiskFlag } from '@seaglass/domain/risk-flag';
+import { isActiveAdmin } from '@seaglass/domain/user';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { listUsersByRole } from '../admin/users';
+import { listStaffUsers } from '../admin/users';
 import type { BackendContext, PendingWrites } from '../core';
 import { addNotification } from '../notification/add-notification';
 
@@ -34,8 +35,8 @@ export async function prepareDeletionNotices(
   openFlags: RiskFlag[]
 ): Promise<PendingWrites> {
   const hasOpenFlag = openFlags.length > 0;
-  const needsAdmins = hasOpenFlag && !hasAvailableExpert(patient);
-  const admins = needsAdmins ? await listUsersByRole(context, 'admin', transaction) : [];
+  const staff = hasOpenFlag ? await listStaffUsers(context, transaction) : [];
+  const admins = hasActiveExpert(patient, staff) ? [] : staff.filter(isActiveAdmin);
   const text = hasOpenFlag ? URGENT_TEXT : ROUTINE_TEXT;
 
   const summary = `${patient.displayName} deleted their account`;
@@ -60,8 +61,6 @@ export async function prepareDeletionNotices(
 
   return () => {
     for (const expertId of patient.expertIds) addNotice(expertId, 'expert', expertDetail);
-    for (const { id, status } of admins) {
-      if (status === 'active') addNotice(id, 'admin', adminDetail);
-    }
+    for (const { id } of admins) addNotice(id, 'admin', adminDetail);
   };
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod/v3';
 
-import { defineContract } from '../core';
-import { exportPeriodSchema } from './period';
+import { datePeriodSchema, defineContract } from '../core';
 import { EXPORT_COLLECTIONS } from './records';
 
 /** The path of the last document of a page. Firestore reserves ids that start with `.` or `__`. */
@@ -15,7 +14,7 @@ export const listExportRecordsContract = defineContract({
   input: z.object({
     collection: z.enum(EXPORT_COLLECTIONS),
     /** Null for the whole history. It applies to the collections that the PDF lists by date. */
-    period: exportPeriodSchema.nullable(),
+    period: datePeriodSchema.nullable(),
     cursor: exportCursorSchema.nullable(),
   }),
   output: z.object({

@@ -1,4 +1,5 @@
-import { averageByInterval, exportPeriodSchema, getRecentPeriod } from '.';
+import { datePeriodSchema } from '../core';
+import { averageByInterval, getRecentPeriod } from '.';
 
 const values = [
   { localDate: '2026-01-01', value: 1 },
@@ -24,6 +25,6 @@ it('counts today as one of the recent days', () => {
 });
 
 it('refuses a period that ends before it starts', () => {
-  const result = exportPeriodSchema.safeParse({ startDate: '2027-01-02', endDate: '2027-01-01' });
+  const result = datePeriodSchema.safeParse({ startDate: '2027-01-02', endDate: '2027-01-01' });
   expect(result.error.issues).toMatchObject([{ path: ['endDate'] }]);
 });

@@ -1,16 +1,10 @@
-import { z } from 'zod/v3';
+import type { z } from 'zod/v3';
 
-import { localDateSchema } from '../core';
+import type { datePeriodSchema } from '../core';
 import { addDays, getTimestamp } from '../time';
 
 /** Both dates are included, in the patient's time zone. */
-export const exportPeriodSchema = z
-  .object({ startDate: localDateSchema, endDate: localDateSchema })
-  .refine(({ startDate, endDate }) => startDate <= endDate, {
-    path: ['endDate'],
-    message: "The last day can't be before the first day.",
-  });
-export type ExportPeriod = z.infer<typeof exportPeriodSchema>;
+export type ExportPeriod = z.infer<typeof datePeriodSchema>;
 
 export function getRecentPeriod(today: string, dayCount: number): ExportPeriod {
   return { startDate: addDays(today, 1 - dayCount), endDate: today };

@@ -38,7 +38,7 @@ export function AppLockGate({ appLock, children }: AppLockGateProps): ReactNode 
       {isCovered && (
         <CrisisWindow label="Seaglass" onClose={BackHandler.exitApp}>
           {isLocked ? (
-            <LockScreen onUnlock={appLock.unlock} />
+            <LockScreen onUnlock={() => void appLock.unlock()} />
           ) : (
             <View className="flex-1 items-center justify-center bg-background">
               <Logo size={112} />

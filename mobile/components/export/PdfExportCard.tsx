@@ -1,9 +1,5 @@
-import {
-  type ExportPeriod,
-  type ReportContents,
-  exportPeriodSchema,
-  getRecentPeriod,
-} from '@seaglass/domain/export';
+import { datePeriodSchema } from '@seaglass/domain/core';
+import { type ExportPeriod, type ReportContents, getRecentPeriod } from '@seaglass/domain/export';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -25,7 +21,7 @@ export function PdfExportCard({ isDisabled, onExport }: PdfExportCardProps): Rea
   const [period, setPeriod] = useState(getRecentPeriod(today, DEFAULT_DAY_COUNT));
   const [includesJournal, setIncludesJournal] = useState(false);
   const [includesChat, setIncludesChat] = useState(false);
-  const periodError = exportPeriodSchema.safeParse(period).error?.issues[0]?.message;
+  const periodError = datePeriodSchema.safeParse(period).error?.issues[0]?.message;
 
   return (
     <Card>
