@@ -2,7 +2,7 @@ import { addDays, listDates } from '../time';
 import type { DailyValues } from './daily-values';
 
 /** With the evening before its first night, this stays inside Health Connect's 30 days. */
-export const HEALTH_HISTORY_DAY_COUNT = 28;
+const HEALTH_HISTORY_DAY_COUNT = 28;
 /** A watch can hand over its data days late. */
 const RESYNC_DAY_COUNT = 7;
 

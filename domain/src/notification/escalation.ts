@@ -14,10 +14,6 @@ export function listAvailableExpertIds(patient: CareTeam): string[] {
   return patient.expertIds.filter((expertId) => expertId !== absentExpertId);
 }
 
-export function hasAvailableExpert(patient: CareTeam): boolean {
-  return listAvailableExpertIds(patient).length > 0;
-}
-
 /** An invited expert has never signed in, and a deactivated one no longer can. */
 export function hasActiveExpert(patient: CareTeam, staff: Pick<User, 'id' | 'status'>[]): boolean {
   const expertIds = listAvailableExpertIds(patient);

@@ -34,7 +34,7 @@ export function getReviewPeriod(
   return { startAt, startDate, endDate, isSinceAppointment: false };
 }
 
-export function isInReviewPeriod(localDate: string, period: ReviewPeriod): boolean {
+function isInReviewPeriod(localDate: string, period: ReviewPeriod): boolean {
   return localDate >= period.startDate && localDate <= period.endDate;
 }
 
