@@ -132,8 +132,11 @@ describe('deleteAccount', () => {
     }
   });
 
-  it('tells the admins of an open flag that no expert can take, without its content', async () => {
-    const patient = await backend.addPatient();
+  it.each([
+    ['no expert', () => undefined],
+    ['an expert who has not signed in', () => backend.addExpert({ status: 'invited' })],
+  ])('tells the admins of an open flag with %s, without its content', async (_, addExpert) => {
+    const patient = await backend.addPatient({ expert: await addExpert() });
     const answers = [0, 0, 0, 0, 0, 0, 0, 0, 1];
     const submittedAt = context.clock.getCurrentTime();
     await backend.call(submitQuestionnaire, patient, {

@@ -1,6 +1,6 @@
 import { COLLECTIONS, getPatientPath, getUserPath } from '@seaglass/domain/core';
 
-import { type BackendContext, defineJob, forEachDocument } from '../core';
+import { type BackendContext, createDueQuery, defineJob, forEachDocument } from '../core';
 import { type DeletionRequest, getDeletionRequestPath } from './deletion-request';
 import { COLLECTION_GROUPS, createPatientDataQuery } from './patient-data-query';
 
@@ -27,10 +27,11 @@ export const purgeDeletedAccounts = defineJob({
   name: 'purgeDeletedAccounts',
   schedule: 'every 60 minutes',
   run(context) {
-    const dueRequests = context.firestore
-      .collection(COLLECTIONS.deletionRequests)
-      .where('purgeAt', '<=', context.clock.getCurrentTime())
-      .orderBy('purgeAt');
+    const dueRequests = createDueQuery(
+      context,
+      context.firestore.collection(COLLECTIONS.deletionRequests),
+      'purgeAt'
+    );
     return forEachDocument<DeletionRequest>(dueRequests, ({ patientId }) =>
       purgePatient(context, patientId)
     );

@@ -8,6 +8,7 @@ import { COLLECTIONS, getAppointmentPath } from '@seaglass/domain/core';
 
 import {
   type BackendContext,
+  createDueQuery,
   defineJob,
   forEachDocument,
   readDocument,
@@ -44,10 +45,11 @@ export const processDueAppointments = defineJob({
   name: 'processDueAppointments',
   schedule: 'every 1 minutes',
   run(context) {
-    const query = context.firestore
-      .collection(COLLECTIONS.appointments)
-      .where('dueAt', '<=', context.clock.getCurrentTime())
-      .orderBy('dueAt');
+    const query = createDueQuery(
+      context,
+      context.firestore.collection(COLLECTIONS.appointments),
+      'dueAt'
+    );
     return forEachDocument<Appointment>(query, (appointment) =>
       processAppointment(context, appointment)
     );

@@ -1,6 +1,8 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
+import type { BackendContext } from './context';
+
 const PAGE_SIZE = 50;
 
 /**
@@ -31,4 +33,9 @@ export async function forEachDocument<Data>(
     pageQuery = cursor && query.startAfter(cursor).limit(PAGE_SIZE);
   }
   if (failureCount > 0) throw new Error(`Failed to process ${failureCount} documents`);
+}
+
+/** Selects the documents of `source` whose time in `field` has come, the earliest first. */
+export function createDueQuery(context: BackendContext, source: Query, field: string): Query {
+  return source.where(field, '<=', context.clock.getCurrentTime()).orderBy(field);
 }

@@ -2,6 +2,7 @@ import type { Medication } from '@seaglass/domain/medication';
 
 import {
   type BackendContext,
+  createDueQuery,
   defineJob,
   forEachDocument,
   readQuery,
@@ -29,10 +30,11 @@ export const syncDoseLogs = defineJob({
   name: 'syncDoseLogs',
   schedule: 'every 1 minutes',
   run(context) {
-    const dueQuery = context.firestore
-      .collectionGroup('medications')
-      .where('nextSyncAt', '<=', context.clock.getCurrentTime())
-      .orderBy('nextSyncAt');
+    const dueQuery = createDueQuery(
+      context,
+      context.firestore.collectionGroup('medications'),
+      'nextSyncAt'
+    );
     // One transaction per patient, because a patient's medications share the summary document.
     const patientIds = new Set<string>();
     return forEachDocument<Medication>(dueQuery, async ({ patientId }) => {

@@ -1,6 +1,12 @@
 import { type Message, isFromPatient } from '@seaglass/domain/message';
 
-import { type BackendContext, defineJob, forEachDocument, runPatientTransaction } from '../core';
+import {
+  type BackendContext,
+  createDueQuery,
+  defineJob,
+  forEachDocument,
+  runPatientTransaction,
+} from '../core';
 import { addEmailDelivery } from '../notification/add-notification';
 import { listMessageEvents } from './message-events';
 import { readThread } from './read-thread';
@@ -31,10 +37,11 @@ export const emailUnreadMessages = defineJob({
   name: 'emailUnreadMessages',
   schedule: 'every 1 minutes',
   run(context) {
-    const dueMessages = context.firestore
-      .collectionGroup('messages')
-      .where('emailDueAt', '<=', context.clock.getCurrentTime())
-      .orderBy('emailDueAt');
+    const dueMessages = createDueQuery(
+      context,
+      context.firestore.collectionGroup('messages'),
+      'emailDueAt'
+    );
     // The messages of one thread run in turn, so that their transactions do not contend.
     const runsByPatientId = new Map<string, Promise<void>>();
     return forEachDocument<Message>(dueMessages, (message) => {

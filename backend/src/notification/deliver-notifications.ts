@@ -3,6 +3,7 @@ import type { User } from '@seaglass/domain/user';
 
 import {
   type BackendContext,
+  createDueQuery,
   defineJob,
   defineTrigger,
   forEachDocument,
@@ -81,10 +82,11 @@ export const retryDeliveries = defineJob({
   name: 'retryDeliveries',
   schedule: 'every 1 minutes',
   run(context) {
-    const dueDeliveries = context.firestore
-      .collection(COLLECTIONS.notificationDeliveries)
-      .where('nextAttemptAt', '<=', context.clock.getCurrentTime())
-      .orderBy('nextAttemptAt');
+    const dueDeliveries = createDueQuery(
+      context,
+      context.firestore.collection(COLLECTIONS.notificationDeliveries),
+      'nextAttemptAt'
+    );
     return forEachDocument<NotificationDelivery>(dueDeliveries, ({ id }) =>
       attemptDelivery(context, id)
     );

@@ -6,6 +6,7 @@ import { isActiveAdmin } from '@seaglass/domain/user';
 import { listStaffUsers } from '../admin/users';
 import {
   type BackendContext,
+  createDueQuery,
   defineJob,
   defineTrigger,
   forEachDocument,
@@ -63,10 +64,11 @@ export const escalateRiskFlags = defineJob({
   name: 'escalateRiskFlags',
   schedule: 'every 1 minutes',
   run(context) {
-    const dueFlags = context.firestore
-      .collectionGroup('riskFlags')
-      .where('nextAlertAt', '<=', context.clock.getCurrentTime())
-      .orderBy('nextAlertAt');
+    const dueFlags = createDueQuery(
+      context,
+      context.firestore.collectionGroup('riskFlags'),
+      'nextAlertAt'
+    );
     return forEachDocument<RiskFlag>(dueFlags, (flag) => escalateRiskFlag(context, flag));
   },
 });
