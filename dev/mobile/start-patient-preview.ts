@@ -19,16 +19,18 @@ import { previewBiometrics } from './preview-biometrics';
 import { previewDialer } from './preview-dialer';
 import { previewExportFiles } from './preview-export-files';
 import { createPreviewHealthSource } from './preview-health-source';
+import { getPreviewPermission } from './preview-permission';
 import { devAppSettings } from './settings';
 
 /** The phone app in a browser, with stand-ins for what only a phone has. */
 export function startPatientPreview(): void {
+  const permission = getPreviewPermission();
   const { firebaseApp, dependencies } = createAppDependencies({
     settings: devAppSettings,
     // A browser has no keychain, so the device key lies beside the data.
     storage: createEncryptedStorage(AsyncStorage, AsyncStorage, cipher),
     authPersistence: browserLocalPersistence,
-    pushGateway: createFakeClientPushGateway(),
+    pushGateway: Object.assign(createFakeClientPushGateway(), { permission }),
     crashReporter: createFakeCrashReporter(),
   });
   const { clock } = connectDevStack(firebaseApp, '127.0.0.1');
@@ -45,6 +47,6 @@ export function startPatientPreview(): void {
     backgroundTask: createFakeBackgroundTask(),
     createCallProvider: chooseCallProvider('phone'),
     dateTimePicker: browserDateTimePicker,
-    localNotifications: createFakeLocalNotifications(),
+    localNotifications: Object.assign(createFakeLocalNotifications(), { permission }),
   });
 }
