@@ -22,7 +22,7 @@ export default defineConfig({
         '--disable-sync',
         '--disable-quic',
         // After a connection error the Firestore SDK probes a Google host.
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE *.localhost',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost, EXCLUDE *.localhost',
         // These let two pages hold a real WebRTC call on loopback, with no camera or ICE server.
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
