@@ -1,6 +1,6 @@
 import { addDays, getLocalDate } from '@seaglass/domain/time';
 
-import { expect, expectAccessible, signIn, test } from './support';
+import { expect, expectAccessible, startSession, test } from './support';
 import {
   chooseOption,
   createUniqueWord,
@@ -9,7 +9,7 @@ import {
   takeInvitationCode,
 } from './support/admin-portal';
 
-test('an admin assigns cover for an absence', async ({ backend, portalPage: page }) => {
+test('an admin assigns cover for an absence', async ({ backend, adminPage: page }) => {
   const [absentName, coverName] = [createUniqueWord(), createUniqueWord()];
   const today = getLocalDate(backend.context.clock.getCurrentTime(), 'America/New_York');
   const absence = {
@@ -19,7 +19,6 @@ test('an admin assigns cover for an absence', async ({ backend, portalPage: page
   };
   await backend.addExpert({ displayName: absentName, absence });
   await backend.addExpert({ displayName: coverName });
-  await signIn(page, (await backend.addAdmin()).email);
 
   await openAdminPage(page, 'Assignments');
   await page.getByRole('tab', { name: 'Absence cover' }).click();
@@ -33,15 +32,12 @@ test('an admin assigns cover for an absence', async ({ backend, portalPage: page
 test('deactivating an expert signs them out and lists their patients as needing one', async ({
   backend,
   createPage,
-  portalPage: page,
+  adminPage: page,
 }) => {
   const expert = await backend.addExpert({ displayName: createUniqueWord() });
   const patient = await backend.addPatient({ expert, user: { displayName: createUniqueWord() } });
   const expertPage = await createPage('portal');
-  await Promise.all([
-    signIn(expertPage, expert.email),
-    signIn(page, (await backend.addAdmin()).email),
-  ]);
+  await startSession(expertPage, expert);
 
   await openAdminPage(page, 'Staff');
   await page.getByRole('textbox', { name: 'Search staff' }).fill(expert.displayName);
@@ -59,14 +55,13 @@ test('deactivating an expert signs them out and lists their patients as needing 
 
 test('a corrected address gives an invited patient a new code, which can be revoked', async ({
   backend,
-  portalPage: page,
+  adminPage: page,
 }) => {
   const displayName = createUniqueWord();
   await backend.addPatient({
     user: { displayName, status: 'invited' },
     patient: { status: 'invited' },
   });
-  await signIn(page, (await backend.addAdmin()).email);
   await openAdminPage(page, 'Patients');
   await page.getByRole('textbox', { name: 'Search by name or email' }).fill(displayName);
   const row = page.getByRole('row', { name: displayName });
@@ -82,4 +77,23 @@ test('a corrected address gives an invited patient a new code, which can be revo
   await getButton(page, 'Revoke invitation code').click();
   await getButton(page, 'Revoke code').click();
   await expect(row).toContainText('Needs a code');
+});
+
+test('an archived patient is restored with no expert', async ({ backend, adminPage: page }) => {
+  const displayName = createUniqueWord();
+  await backend.addPatient({
+    user: { displayName, status: 'archived' },
+    patient: { status: 'archived' },
+  });
+  await openAdminPage(page, 'Patients');
+  await page.getByRole('textbox', { name: 'Search by name or email' }).fill(displayName);
+  await page.getByRole('radio', { name: 'Archived' }).click();
+
+  await getButton(page, `Manage ${displayName}`).click();
+  await getButton(page, 'Restore').click();
+  await getButton(page, 'Restore patient').click();
+  await page.getByRole('radio', { name: 'Current' }).click();
+  await expect(page.getByRole('row', { name: displayName })).toContainText(
+    /Needs an expert.*Active/
+  );
 });

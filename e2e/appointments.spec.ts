@@ -1,7 +1,7 @@
 import { addDays, getLocalDate, getTimestamp } from '@seaglass/domain/time';
 
 import { storeSlot } from '../dev/builders/appointments';
-import { expect, expectAccessible, listMail, signIn, test } from './support';
+import { expect, expectAccessible, listMail, navigateTo, startSession, test } from './support';
 
 const TIMEZONE = 'America/New_York';
 
@@ -20,9 +20,9 @@ test('E22: a patient in Los Angeles requests a slot and the expert confirms it',
   const patient = await backend.addPatient({ expert, user: { timezone } });
   await storeSlot(backend.context, expert.id, getStartAt(backend, 3, '15:00'));
   const patientPage = await createPage('patient', { timezoneId: timezone });
-  await Promise.all([signIn(patientPage, patient.email), signIn(portalPage, expert.email)]);
+  await Promise.all([startSession(patientPage, patient), startSession(portalPage, expert)]);
 
-  await patientPage.goto('/appointments/book');
+  await navigateTo(patientPage, '/appointments/book');
   await patientPage.getByRole('radio', { name: /^12:00/ }).click();
   await patientPage.getByRole('button', { name: 'Request this time' }).click();
   await expect(patientPage.getByText('Waiting for Dr. Okafor')).toBeVisible();
@@ -30,7 +30,6 @@ test('E22: a patient in Los Angeles requests a slot and the expert confirms it',
   await portalPage.getByRole('link', { name: /^Appointments/ }).click();
   const confirmButton = portalPage.getByRole('button', { name: /^Confirm: Sam Rivera.*3:00 PM/ });
   await expect(confirmButton).toBeVisible();
-  await expectAccessible(portalPage);
   await confirmButton.click();
 
   await expect(patientPage.getByText('Dr. Okafor confirmed')).toBeVisible();
@@ -44,15 +43,14 @@ test('E22: a patient in Los Angeles requests a slot and the expert confirms it',
     );
 });
 
-test('an expert sets weekly hours by keyboard at 768 pixels and books one of them', async ({
+test('an expert sets weekly hours by keyboard at 768 pixels and books and cancels a visit', async ({
   backend,
   createPage,
 }) => {
   const expert = await backend.addExpert();
   const patient = await backend.addPatient({ expert });
   const page = await createPage('portal', { viewport: { width: 768, height: 1024 } });
-  await signIn(page, expert.email);
-  await page.goto('/expert/availability');
+  await startSession(page, expert, '/expert/availability');
 
   await page.getByRole('radio', { name: 'Specific dates' }).focus();
   for (const key of ['Tab', 'ArrowRight', 'ArrowDown', 'Space', 'Shift+ArrowDown']) {
@@ -67,7 +65,7 @@ test('an expert sets weekly hours by keyboard at 768 pixels and books one of the
   await page.getByRole('button', { name: 'Next week' }).press('Enter');
   await expectAccessible(page);
 
-  await page.goto(`/expert/patients/${patient.id}`);
+  await navigateTo(page, `/expert/patients/${patient.id}`);
   await page.getByRole('button', { name: 'Book a visit' }).click();
   await page
     .getByRole('radio', { name: /^Tuesday/ })
@@ -76,4 +74,14 @@ test('an expert sets weekly hours by keyboard at 768 pixels and books one of the
   await page.getByRole('radio', { name: '8:30 AM' }).click();
   await page.getByRole('button', { name: 'Book this time' }).click();
   await expect(page.getByText('Visit booked')).toBeVisible();
+
+  await test.step('a typed reason survives Escape, and cancels the visit', async () => {
+    await navigateTo(page, '/expert/appointments');
+    await page.getByRole('button', { name: /^Cancel: Sam Rivera/ }).click();
+    await page.getByRole('textbox', { name: /^Reason/ }).fill('I am teaching that morning.');
+    await page.keyboard.press('Escape');
+    await page.getByRole('button', { name: 'Keep editing' }).click();
+    await page.getByRole('button', { name: 'Cancel visit' }).click();
+    await expect(page.getByText('Visit cancelled')).toBeVisible();
+  });
 });

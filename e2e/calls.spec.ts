@@ -1,6 +1,6 @@
 import { getAppointmentPath, getSignalingMessagesPath } from '@seaglass/domain/core';
 
-import { expect, expectAccessible, signIn, test } from './support';
+import { expect, expectAccessible, navigateTo, startSession, test } from './support';
 import {
   addOpenAppointment,
   emulateNetwork,
@@ -47,11 +47,11 @@ test('a real call between the phone app and the portal', async ({
     (await firestore.doc(getAppointmentPath(appointment.id)).get()).get('status');
   const pages = [patientPage, portalPage];
   await Promise.all(pages.map(recordPeerConnections));
-  await Promise.all([signIn(patientPage, patient.email), signIn(portalPage, expert.email)]);
   await Promise.all([
-    patientPage.goto(`/call/${appointment.id}?calls=real`),
-    portalPage.goto(`/expert/call/${appointment.id}?calls=real`),
+    startSession(patientPage, patient, '/?calls=real'),
+    startSession(portalPage, expert, `/expert/call/${appointment.id}?calls=real`),
   ]);
+  await navigateTo(patientPage, `/call/${appointment.id}?calls=real`);
   const setPatientOnline = await emulateNetwork(patientPage);
 
   await test.step('audio and video flow in both directions', async () => {

@@ -1,11 +1,11 @@
-import { expect, goOffline, goOnline, signIn, test } from './support';
+import { expect, goOffline, goOnline, startSession, test } from './support';
 
 test('the companion replies, and opens the crisis sheet with the network off', async ({
   backend,
   patientPage: page,
 }) => {
   const patient = await backend.addPatient({ expert: await backend.addExpert() });
-  await signIn(page, patient.email);
+  await startSession(page, patient);
   await page.getByRole('tab', { name: 'Companion' }).click();
   await page.getByRole('button', { name: 'Agree and start' }).click();
   await page.getByRole('button', { name: 'I feel anxious' }).click();
@@ -24,7 +24,7 @@ test('a safety plan written offline reaches the expert once it is shared', async
 }) => {
   const expert = await backend.addExpert();
   const patient = await backend.addPatient({ expert });
-  await signIn(page, patient.email);
+  await startSession(page, patient);
   await page.getByRole('button', { name: 'Safety plan' }).click();
   await page.getByRole('button', { name: 'Make my plan' }).click();
   await goOffline(page);
@@ -37,7 +37,7 @@ test('a safety plan written offline reaches the expert once it is shared', async
   await page.getByRole('button', { name: 'Save' }).click();
   await goOnline(page);
 
-  await signIn(portalPage, expert.email);
+  await startSession(portalPage, expert);
   await portalPage.getByText(patient.displayName).first().click();
   await page.getByRole('switch').click();
   await portalPage.getByRole('button', { name: 'View safety plan' }).click();

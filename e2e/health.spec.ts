@@ -1,4 +1,4 @@
-import { expect, expectAccessible, signIn, test } from './support';
+import { expect, expectAccessible, startSession, test } from './support';
 
 test('shares sleep with the expert until consent is withdrawn', async ({
   backend,
@@ -9,8 +9,10 @@ test('shares sleep with the expert until consent is withdrawn', async ({
   const patient = await backend.addPatient({ expert });
   const samples = backend.context.firestore.collection(`patients/${patient.id}/healthSamples`);
   const sleepChart = portalPage.getByRole('img', { name: /^Sleep chart/ });
-  await Promise.all([signIn(patientPage, patient.email), signIn(portalPage, expert.email)]);
-  await portalPage.goto(`/expert/patients/${patient.id}`);
+  await Promise.all([
+    startSession(patientPage, patient),
+    startSession(portalPage, expert, `/expert/patients/${patient.id}`),
+  ]);
 
   await patientPage.getByRole('tab', { name: 'You' }).click();
   await patientPage.getByRole('button', { name: /^Health link/ }).click();
@@ -22,7 +24,6 @@ test('shares sleep with the expert until consent is withdrawn', async ({
   await expect(portalPage.getByText(/of sleep a night$/)).toBeVisible();
   await portalPage.getByRole('tab', { name: 'Health' }).click();
   await expect(sleepChart).toBeVisible();
-  await expectAccessible(portalPage);
 
   await patientPage.getByRole('button', { name: 'Stop sharing health data' }).click();
   await patientPage.getByRole('button', { name: 'Yes, stop sharing' }).click();

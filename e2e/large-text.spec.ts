@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 import { getPatientCollectionPath } from '@seaglass/domain/core';
 import { ANSWER_LABELS, QUESTIONNAIRES } from '@seaglass/domain/questionnaire';
 
-import { expect, expectAccessible, signIn, test } from './support';
+import { expect, expectAccessible, startSession, test } from './support';
 import { answerItems, doubleTextSize, tickConsentBoxes } from './support/patient-steps';
 
 async function expectReachable(control: Locator): Promise<void> {
@@ -21,7 +21,7 @@ test('E6: Agree, Save and every answer can be reached with 200% text on 360x640'
     patient: { consentVersion: null },
   });
   const page = await createPage('patient', { viewport: { width: 360, height: 640 } });
-  await signIn(page, patient.email);
+  await startSession(page, patient);
   await doubleTextSize(page);
 
   async function pressReachableButton(name: string | RegExp): Promise<void> {

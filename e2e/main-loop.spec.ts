@@ -1,11 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { expect, signIn, test } from './support';
+import {
+  chooseOption,
+  createUniqueWord,
+  getButton,
+  takeInvitationCode,
+} from './support/admin-portal';
 import { answerItems, tickConsentBoxes } from './support/patient-steps';
-
-const INVITATION_CODE_PATTERN = /^[A-Z\d]{4,}(-[A-Z\d]+)+$/;
 
 interface Person {
   name: string;
@@ -14,20 +16,13 @@ interface Person {
 
 /** The suffix keeps a run apart from earlier ones, whose records `npm run dev` retains. */
 function createPerson(name: string): Person {
-  const suffix = randomUUID().slice(0, 8);
+  const suffix = createUniqueWord();
   return { name: `${name} ${suffix}`, email: `person-${suffix}@example.com` };
 }
 
-const clickButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
+const clickButton = (page: Page, name: string) => getButton(page, name).click();
 const fillField = (page: Page, name: string, value: string) =>
   page.getByRole('dialog').getByLabel(name, { exact: true }).fill(value);
-
-async function readInvitationCode(page: Page): Promise<string> {
-  const code = await page.getByRole('dialog').getByText(INVITATION_CODE_PATTERN).innerText();
-  await clickButton(page, 'Done');
-  return code;
-}
 
 async function inviteExpert(page: Page, expert: Person): Promise<string> {
   await page.getByRole('link', { name: 'Staff', exact: true }).click();
@@ -36,7 +31,7 @@ async function inviteExpert(page: Page, expert: Person): Promise<string> {
   await fillField(page, 'Email', expert.email);
   await fillField(page, 'Licence number', 'PSY-77120');
   await clickButton(page, 'Create invitation');
-  return readInvitationCode(page);
+  return takeInvitationCode(page);
 }
 
 async function createAssignedPatient(page: Page, patient: Person, expert: Person): Promise<string> {
@@ -46,18 +41,9 @@ async function createAssignedPatient(page: Page, patient: Person, expert: Person
   await fillField(page, 'Email', patient.email);
   await fillField(page, 'Date of birth', '1994-03-08');
   await fillField(page, 'Phone (optional)', '(212) 555-0199');
-
-  await clickButton(page, 'Expert, Assign later');
-  const picker = page.getByRole('dialog', { name: 'Expert' });
-  const option = picker.getByRole('radio', { name: expert.name });
-  // The picker has a search field only when the clinic has many experts.
-  const searchField = picker.getByRole('textbox', { name: 'Search' });
-  await expect(option.or(searchField).first()).toBeVisible();
-  if (await searchField.isVisible()) await searchField.fill(expert.name);
-  await option.click();
-
+  await chooseOption(page, 'Expert', expert.name);
   await clickButton(page, 'Create patient');
-  return readInvitationCode(page);
+  return takeInvitationCode(page);
 }
 
 async function completeOnboarding(page: Page): Promise<void> {

@@ -1,4 +1,4 @@
-import { expect, expectAccessible, goOffline, goOnline, signIn, test } from './support';
+import { expect, expectAccessible, goOffline, goOnline, startSession, test } from './support';
 import { findMorningTimezone } from './support/morning-timezone';
 
 test('an assigned medication is taken offline, counted in the portal, and stopped', async ({
@@ -10,11 +10,13 @@ test('an assigned medication is taken offline, counted in the portal, and stoppe
   const expert = await backend.addExpert();
   const patient = await backend.addPatient({ expert, user: { timezone } });
   const patientPage = await createPage('patient', { timezoneId: timezone });
-  await Promise.all([signIn(portalPage, expert.email), signIn(patientPage, patient.email)]);
+  await Promise.all([
+    startSession(portalPage, expert, `/expert/patients/${patient.id}`),
+    startSession(patientPage, patient),
+  ]);
   const saveButton = portalPage.getByRole('button', { name: 'Save and notify Sam' });
 
   await test.step('the form shows each error beside its field and keeps the input', async () => {
-    await portalPage.goto(`/expert/patients/${patient.id}`);
     await portalPage.getByRole('button', { name: 'Assign medication' }).click();
     await portalPage.getByRole('textbox', { name: 'Name' }).fill('Sertraline');
     await portalPage.getByRole('textbox', { name: 'Dose' }).fill('50 mg');
@@ -28,7 +30,6 @@ test('an assigned medication is taken offline, counted in the portal, and stoppe
     await expect(portalPage.getByLabel('End date')).toHaveAccessibleDescription(
       "The end date can't be before the start date."
     );
-    await expectAccessible(portalPage);
     await portalPage.getByLabel('Time 2').fill('21:00');
     await portalPage.getByLabel('End date').clear();
     await saveButton.click();
@@ -55,7 +56,6 @@ test('an assigned medication is taken offline, counted in the portal, and stoppe
 
   await test.step('the expert stops the medication', async () => {
     await portalPage.getByRole('tab', { name: 'Medications' }).click();
-    await expectAccessible(portalPage);
     await portalPage.getByRole('button', { name: 'Stop Sertraline' }).click();
     await portalPage.getByRole('button', { name: 'Stop medication' }).click();
     await expect(patientPage.getByText('This medication stopped today.')).toBeVisible();

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, signIn, test } from './support';
+import { expect, startSession, test } from './support';
 import { submitPhq9 } from './support/patient-activity';
 import { openSettingsPage, pressButton } from './support/settings-steps';
 
@@ -12,7 +12,7 @@ test('a patient sees an access, exports, and deletes the account while a flag is
   const expert = await backend.addExpert();
   const patient = await backend.addPatient({ expert, user: { displayName: 'Noor Haddad' } });
   await submitPhq9(backend, patient, 1);
-  await Promise.all([signIn(patientPage, patient.email), signIn(portalPage, expert.email)]);
+  await Promise.all([startSession(patientPage, patient), startSession(portalPage, expert)]);
 
   await portalPage.getByText('Noor Haddad').click();
   await openSettingsPage(patientPage, 'Who opened my record');

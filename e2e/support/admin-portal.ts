@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { type Locator, type Page, expect } from '@playwright/test';
 
+import { navigateTo } from './pages';
+
 export const INVITATION_CODE_PATTERN = /^\w{4}-\w{4}-\w{4}$/;
 
 /** Tests share one clinic, so each finds its own people by such a word. */
@@ -13,7 +15,10 @@ export function getButton(scope: Page | Locator, name: string | RegExp): Locator
   return scope.getByRole('button', { name, exact: true });
 }
 
+/** Goes by way of another page, so that no filter of an earlier test remains. */
 export async function openAdminPage(page: Page, label: string): Promise<void> {
+  await navigateTo(page, '/admin/notifications');
+  await expect(page).toHaveTitle(/^Notifications/);
   await page.getByRole('navigation').getByRole('link', { name: label }).click();
 }
 
@@ -43,7 +48,7 @@ export async function chooseCsvFile(page: Page, content: string | Buffer): Promi
   await (await fileChooser).setFiles({ name: 'patients.csv', mimeType: 'text/csv', buffer });
 }
 
-/** Call before the first navigation. The letters' frame then stays in the page after Print. */
+/** Affects frames created later. The letters' frame then stays in the page after Print. */
 export async function disablePrintDialog(page: Page): Promise<void> {
   await page.addInitScript('window.print = () => {}');
 }

@@ -2,6 +2,7 @@ import { test as baseTest, type BrowserContextOptions, type Page } from '@playwr
 
 import { connectBackend, type E2eBackend } from './backend';
 import { openPage, patientOptions, portalOptions } from './pages';
+import { startSession } from './sign-in';
 
 type PageFactory = (side: 'patient' | 'portal', options?: BrowserContextOptions) => Promise<Page>;
 
@@ -12,12 +13,27 @@ interface TestFixtures {
   portalPage: Page;
 }
 
-export const test = baseTest.extend<TestFixtures, { backend: E2eBackend }>({
+interface WorkerFixtures {
+  backend: E2eBackend;
+  /** One signed-in admin for all of a worker's tests. A test leaves no dialog or route behind. */
+  adminPage: Page;
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   backend: [
     async ({}, provide): Promise<void> => {
       const backend = connectBackend();
       await provide(backend);
       await backend.context.firestore.terminate();
+    },
+    { scope: 'worker' },
+  ],
+  adminPage: [
+    async ({ backend, browser }, provide): Promise<void> => {
+      const page = await openPage(browser, portalOptions);
+      await startSession(page, await backend.addAdmin(), '/admin/notifications');
+      await provide(page);
+      await page.context().close();
     },
     { scope: 'worker' },
   ],

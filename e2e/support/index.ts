@@ -6,5 +6,6 @@ export type { E2eBackend } from './backend';
 export { captureScreen } from './capture-screen';
 export { listMail, listPushes } from './dev-console';
 export { test } from './fixtures';
-export { goOffline, goOnline } from './pages';
-export { receiveSignInCode, signIn } from './sign-in';
+export { goOffline, goOnline, navigateTo } from './pages';
+export { receiveSignInCode, signIn, startSession } from './sign-in';
+export { stubCallable } from './stub-callable';

@@ -19,6 +19,7 @@ export async function openPage(browser: Browser, options: BrowserContextOptions)
   const context = await browser.newContext({
     locale: 'en-US',
     timezoneId: 'America/New_York',
+    reducedMotion: 'reduce',
     ...options,
   });
   // Left unconnected, so that an edit during a test does not make Metro reload the page.
@@ -26,6 +27,14 @@ export async function openPage(browser: Browser, options: BrowserContextOptions)
   await shareColorSchemeQuery(context);
   context.on('weberror', (webError) => console.error('Uncaught in the page:', webError.error()));
   return context.newPage();
+}
+
+/** Changes the route as the browser's Forward button does, which is far cheaper than a load. */
+export async function navigateTo(page: Page, path: string): Promise<void> {
+  await page.evaluate((url) => {
+    window.history.pushState(null, '', url);
+    window.dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
 }
 
 export async function goOffline(page: Page): Promise<void> {

@@ -7,6 +7,7 @@ import type { AppDependencies, PortalDependencies } from '@/adapters/dependencie
 import { browserFiles } from '@/adapters/browser-files';
 import { createBrowserCallProvider } from '@/adapters/call/browser-call-provider';
 import { createServerClient } from '@/adapters/firestore-server-client';
+import { ToastProvider } from '@/components/ui/Toast';
 import { PortalStoresContext } from '@/hooks/use-portal';
 import type { Session } from '@/stores/core/session';
 import { createPortalStores } from '@/stores/portal-stores';
@@ -30,7 +31,10 @@ export function createPortalDependencies(
 export function openPortal(dependencies: PortalDependencies, session: Session): ReactNode {
   return (
     <PortalStoresContext value={createPortalStores(dependencies, session)}>
-      <ExpoRoot context={routes} location={new URL(window.location.href)} />
+      {/* A toast may name a patient, so it must end with the session. */}
+      <ToastProvider>
+        <ExpoRoot context={routes} location={new URL(window.location.href)} />
+      </ToastProvider>
     </PortalStoresContext>
   );
 }

@@ -5,6 +5,7 @@ import { createAvailabilityService } from '@/services/availability-service';
 
 import { type LiveData, createLiveData } from './core/live-data';
 import type { PortalContext } from './portal-stores';
+import { trackUnsavedState } from './unsaved-work';
 
 export interface AvailabilityStore {
   saved: LiveData<Availability | null>;
@@ -18,10 +19,13 @@ export interface AvailabilityStore {
 export function createAvailabilityStore({
   dependencies,
   session,
+  unsavedWork,
 }: PortalContext): AvailabilityStore {
   const service = createAvailabilityService(dependencies.server, session.userId);
   const saved = createLiveData(service.subscribeToAvailability);
   const editor = createStore<{ draft: Availability | null }>(() => ({ draft: null }));
+  const item = { key: 'availability', description: 'Changes to your availability' };
+  trackUnsavedState(unsavedWork, item, editor, ({ draft }) => draft !== null);
 
   return {
     saved,

@@ -5,6 +5,7 @@ import { MESSAGE_PAGE_SIZE, createMessageService } from '@/services/message-serv
 import { type PagedLiveData, createPagedLiveData } from './core/live-data';
 import { addSentMessage, createOwnMessage } from './message-store';
 import type { PortalContext } from './portal-stores';
+import { trackUnsavedState } from './unsaved-work';
 
 export interface ExpertThread {
   messages: PagedLiveData<Message>;
@@ -24,6 +25,12 @@ function createExpertThread(context: PortalContext, patientId: string): ExpertTh
   const service = createMessageService(context.dependencies.server, patientId);
   const messages = createPagedLiveData(MESSAGE_PAGE_SIZE, service.subscribeToMessages);
   const store = createStore(() => ({ draft: '', unsentMessages: [] as UnsentMessage[] }));
+  trackUnsavedState(
+    context.unsavedWork,
+    { key: `message/${patientId}`, description: 'A message that has not been sent' },
+    store,
+    ({ draft, unsentMessages }) => draft.trim() !== '' || unsentMessages.length > 0
+  );
 
   function setUnsent(message: Message, failureMessage: string | null): void {
     store.setState(({ unsentMessages }) => ({

@@ -14,6 +14,7 @@ import { type StoreApi, createStore } from 'zustand';
 import { createAdminService } from '@/services/admin-service';
 
 import type { PortalContext } from './portal-stores';
+import { trackUnsavedState } from './unsaved-work';
 
 export interface ImportRun extends ImportResult {
   rows: ImportRow[];
@@ -44,15 +45,30 @@ export interface PatientImportStore {
 
 const INITIAL_STATE: PatientImportState = { file: null, dateOrder: undefined, run: null };
 
+export function isImportRunning({ processedCount, rows, failureMessage }: ImportRun): boolean {
+  return processedCount < rows.length && !failureMessage;
+}
+
+export function hasUnprintedLetters({ invitations, areLettersPrinted }: ImportRun): boolean {
+  return invitations.length > 0 && !areLettersPrinted;
+}
+
 /** The state outlives the page, so a visit to another page loses no code. It is in memory only. */
 export function createPatientImportStore({
   dependencies,
   session,
+  unsavedWork,
 }: PortalContext): PatientImportStore {
   const { files, server } = dependencies;
   const service = createAdminService(server);
   const store = createStore(() => INITIAL_STATE);
   session.onClose(() => store.setState(INITIAL_STATE));
+  trackUnsavedState(
+    unsavedWork,
+    { key: 'import', description: 'An import whose letters have not been printed' },
+    store,
+    ({ run }) => run !== null && (isImportRunning(run) || hasUnprintedLetters(run))
+  );
 
   function updateRun(update: (run: ImportRun) => Partial<ImportRun>): void {
     store.setState(({ run }) => ({ run: run && { ...run, ...update(run) } }));

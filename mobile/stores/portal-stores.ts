@@ -4,10 +4,12 @@ import { createAccountService } from '@/services/account-service';
 import { createAccountStore } from './account-store';
 import type { Session } from './core/session';
 import type { SessionContext } from './core/session-context';
+import type { UnsavedWork } from './unsaved-work';
 
 /** What the store of each portal feature is built from. */
 export interface PortalContext extends SessionContext {
   dependencies: PortalDependencies;
+  unsavedWork: UnsavedWork;
 }
 
 /** One staff member's stores. Each is created on first use, since a role needs only some. */
@@ -20,7 +22,7 @@ export function createPortalStores(
   session: Session
 ): PortalStores {
   const account = createAccountStore(session, createAccountService(dependencies.server));
-  const context: PortalContext = { dependencies, session, account };
+  const context: PortalContext = { dependencies, session, account, unsavedWork: new Map() };
   const storesByFactory = new Map<unknown, unknown>();
   return {
     ...context,

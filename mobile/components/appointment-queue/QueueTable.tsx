@@ -68,6 +68,8 @@ export function QueueTable({
         onAskReason ? <QueueActions appointment={row} onAskReason={onAskReason} /> : row.note,
     },
   ];
+  // The frame's banner covers an outage. Any other error has ended this listener alone.
+  const hasFailed = result.error && (!result.data || result.error.reason !== 'unavailable');
   return (
     <DataTable
       label={label}
@@ -75,7 +77,7 @@ export function QueueTable({
       rows={result.data ?? null}
       getRowKey={(row) => row.id}
       getRowHref={(row) => `/expert/patients/${row.patientId}`}
-      error={result.error && !result.data ? { onRetry: result.refresh } : null}
+      error={hasFailed ? { onRetry: result.refresh } : null}
       emptyState={
         <View className="flex-row items-center gap-3">
           <RowContent icon="calendar-clear-outline" tone="neutral" title={emptyMessage} />

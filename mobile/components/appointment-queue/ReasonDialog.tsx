@@ -9,10 +9,10 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useAppointmentTime } from '@/components/appointment/use-appointment-time';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { FormDialog } from '@/components/portal/FormDialog';
+import { usePortalForm } from '@/components/portal/use-portal-form';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useToast } from '@/components/ui/Toast';
-import { useFormSubmit } from '@/components/ui/use-form-submit';
 import { usePortalStore } from '@/hooks/use-portal';
 import { createAppointmentStore } from '@/stores/appointment-store';
 
@@ -21,14 +21,14 @@ const VARIANTS = {
     schema: declineFormSchema,
     title: 'Decline this request?',
     label: 'Reason',
-    confirmLabel: 'Decline request',
+    submitLabel: 'Decline request',
     result: 'Request declined',
   },
   cancel: {
     schema: cancelFormSchema,
     title: 'Cancel this visit?',
     label: 'Reason (optional)',
-    confirmLabel: 'Cancel visit',
+    submitLabel: 'Cancel visit',
     result: 'Visit cancelled',
   },
 };
@@ -47,7 +47,7 @@ export function ReasonDialog({
   appointment,
   onClose,
 }: ReasonRequest & { onClose: () => void }): ReactNode {
-  const { schema, title, label, confirmLabel, result } = VARIANTS[type];
+  const { schema, title, label, submitLabel, result } = VARIANTS[type];
   const store = usePortalStore(createAppointmentStore);
   const showToast = useToast();
   const { formatStart } = useAppointmentTime();
@@ -55,23 +55,23 @@ export function ReasonDialog({
     resolver: standardSchemaResolver(schema),
     defaultValues: { note: '' },
   });
-  const { submit, isSubmitting, formError } = useFormSubmit(form, async ({ note }) => {
+  const draft = {
+    key: `reason/${appointment.id}`,
+    description: `A reason for ${appointment.patientName}`,
+  };
+  const submission = usePortalForm(form, draft, async ({ note }) => {
     await store[type](appointment, note ?? '');
     showToast({ message: result });
     onClose();
   });
   return (
-    <ConfirmDialog
-      isOpen
+    <FormDialog
       title={title}
       message={`${appointment.patientName}, ${formatStart(appointment.startAt)}. The patient is told, and the slot opens again.`}
-      confirmLabel={confirmLabel}
-      cancelLabel="Go back"
+      submitLabel={submitLabel}
+      submission={submission}
       isDestructive
-      isLoading={isSubmitting}
-      error={formError}
-      onConfirm={submit}
-      onCancel={onClose}>
+      onClose={onClose}>
       <FormTextField
         control={form.control}
         name="note"
@@ -81,6 +81,6 @@ export function ReasonDialog({
         characterLimit={MAX_APPOINTMENT_NOTE_LENGTH}
         visibility="The patient and the clinic's admins can see this"
       />
-    </ConfirmDialog>
+    </FormDialog>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useAppointmentTime } from '@/components/appointment/use-appointment-time';
 import { Button } from '@/components/ui/Button';
@@ -18,10 +18,6 @@ interface SaveAvailabilityActionsProps {
   onDiscard: () => void;
 }
 
-function preventUnload(event: BeforeUnloadEvent): void {
-  event.preventDefault();
-}
-
 export function SaveAvailabilityActions({
   hasChanges,
   closedBookings,
@@ -30,12 +26,6 @@ export function SaveAvailabilityActions({
 }: SaveAvailabilityActionsProps): ReactNode {
   const { formatStart } = useAppointmentTime();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  useEffect(() => {
-    if (!hasChanges) return;
-    window.addEventListener('beforeunload', preventUnload);
-    return () => window.removeEventListener('beforeunload', preventUnload);
-  }, [hasChanges]);
 
   return (
     <>

@@ -2,6 +2,7 @@ import type { TimeOff } from '@seaglass/domain/availability';
 import { countDaysBetween, formatRelativeDate } from '@seaglass/domain/time';
 import { type ReactNode, useState } from 'react';
 
+import { formatCount } from '@/components/data/format-count';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -56,7 +57,7 @@ export function TimeOffCard({ periods, isUnsaved, onChange }: TimeOffCardProps):
               icon="sunny-outline"
               tone="warning"
               title={formatPeriod(period)}
-              subtitle={dayCount === 1 ? '1 day' : `${dayCount} days`}
+              subtitle={formatCount(dayCount, 'day')}
               action={
                 <IconButton
                   icon="close"

@@ -3,9 +3,9 @@ import { type TimeOff, timeOffSchema } from '@seaglass/domain/availability';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { FormDialog } from '@/components/portal/FormDialog';
 import { FormPortalDateField } from '@/components/portal/FormPortalDateField';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { useFormSubmit } from '@/components/ui/use-form-submit';
+import { usePortalForm } from '@/components/portal/use-portal-form';
 
 interface TimeOffDialogProps {
   today: string;
@@ -22,20 +22,20 @@ export function TimeOffDialog({ today, onAdd, onClose }: TimeOffDialogProps): Re
     resolver: standardSchemaResolver(schema),
     defaultValues: { startDate: today, endDate: today },
   });
-  const { submit } = useFormSubmit(form, (timeOff) => {
+  const draft = { key: 'timeOff', description: 'Dates of time off' };
+  const submission = usePortalForm(form, draft, (timeOff) => {
     onAdd(timeOff);
     onClose();
   });
   return (
-    <ConfirmDialog
-      isOpen
+    <FormDialog
       title="Add time off"
       message="Patients can't book these days. Visits that are already booked stay booked."
-      confirmLabel="Add"
-      onConfirm={submit}
-      onCancel={onClose}>
+      submitLabel="Add"
+      submission={submission}
+      onClose={onClose}>
       <FormPortalDateField control={form.control} name="startDate" label="First day" min={today} />
       <FormPortalDateField control={form.control} name="endDate" label="Last day" min={today} />
-    </ConfirmDialog>
+    </FormDialog>
   );
 }

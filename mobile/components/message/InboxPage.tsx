@@ -36,21 +36,28 @@ function Inbox({ summaries }: { summaries: PatientSummary[] }): ReactNode {
   // The thread follows the list, which drops a reassigned patient at once.
   const selected = summaries.find(({ id }) => id === patientId);
 
+  const unavailableNotice = Boolean(patientId) && !selected && (
+    <Banner message="That conversation is not available. The patient may have been reassigned." />
+  );
+
   if (summaries.length === 0) {
     return (
-      <EmptyState
-        illustration="messages"
-        title="Nobody to write to yet"
-        message="Your patients show here once they have signed in."
-        action={{ label: 'Go to Patients', onPress: () => router.navigate('/expert/patients') }}
-      />
+      <>
+        {unavailableNotice}
+        <Card>
+          <EmptyState
+            illustration="messages"
+            title="Nobody to write to yet"
+            message="Your patients show here once they have signed in."
+            action={{ label: 'Go to Patients', onPress: () => router.navigate('/expert/patients') }}
+          />
+        </Card>
+      </>
     );
   }
   return (
     <>
-      {patientId && !selected ? (
-        <Banner message="That conversation is not available. The patient may have been reassigned." />
-      ) : null}
+      {unavailableNotice}
       <Card isPadded={false} className="flex-1 flex-row overflow-hidden">
         {(hasTwoPanes || !selected) && (
           <View className={hasTwoPanes ? 'w-80 border-r border-border' : 'flex-1'}>

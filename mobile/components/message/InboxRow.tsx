@@ -1,12 +1,15 @@
 import type { PatientSummary } from '@seaglass/domain/summary';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { PortalLink } from '@/components/portal/PortalLink';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { joinClassNames } from '@/components/ui/class-names';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Text } from '@/components/ui/Text';
+import { usePortalStore } from '@/hooks/use-portal';
+import { createInboxStore } from '@/stores/inbox-store';
 
 interface InboxRowProps {
   summary: PatientSummary;
@@ -16,6 +19,13 @@ interface InboxRowProps {
 
 export function InboxRow({ summary, timeLabel, isSelected }: InboxRowProps): ReactNode {
   const { id, displayName, thread } = summary;
+  const unsentLabel = useStore(
+    usePortalStore(createInboxStore).getThread(id).store,
+    ({ draft, unsentMessages }) => {
+      if (unsentMessages.some((unsent) => unsent.failureMessage)) return 'Message not sent';
+      return draft.trim() !== '' && !isSelected ? 'Draft' : null;
+    }
+  );
   const unreadCount = thread?.unreadCount ?? 0;
   const preview = thread
     ? `${thread.isLastMessageFromPatient ? '' : 'Sent: '}${thread.lastMessagePreview}`
@@ -24,6 +34,7 @@ export function InboxRow({ summary, timeLabel, isSelected }: InboxRowProps): Rea
     displayName,
     thread?.isUrgent && 'May be urgent',
     unreadCount > 0 && `${unreadCount} unread`,
+    unsentLabel,
     preview,
     timeLabel,
   ];
@@ -60,6 +71,7 @@ export function InboxRow({ summary, timeLabel, isSelected }: InboxRowProps): Rea
           <CountBadge count={unreadCount} />
         </View>
         {thread?.isUrgent && <Badge label="May be urgent" tone="danger" icon="alert-circle" />}
+        {unsentLabel && <Badge label={unsentLabel} tone="warning" icon="create" />}
       </View>
     </PortalLink>
   );

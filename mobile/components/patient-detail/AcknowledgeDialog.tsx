@@ -6,9 +6,9 @@ import {
 } from '@seaglass/domain/risk-flag';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { FormDialog } from '@/components/portal/FormDialog';
+import { usePortalForm } from '@/components/portal/use-portal-form';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { useFormSubmit } from '@/components/ui/use-form-submit';
 
 const noteSchema = acknowledgeRiskFlagContract.input.pick({ note: true });
 
@@ -17,39 +17,37 @@ interface AcknowledgeDialogProps {
   /** False once the flag has been acknowledged. The server keeps only the first note. */
   isFlagOpen: boolean;
   patientName: string;
-  initialNote: string | null;
   onSubmit: (note: string | null) => Promise<void>;
-  /** Receives what was typed, so that reopening the dialog can restore it. */
-  onCancel: (note: string | null) => void;
+  onClose: () => void;
 }
 
 export function AcknowledgeDialog({
   flag,
   isFlagOpen,
   patientName,
-  initialNote,
   onSubmit,
-  onCancel,
+  onClose,
 }: AcknowledgeDialogProps): ReactNode {
   const form = useForm({
     resolver: standardSchemaResolver(noteSchema),
-    defaultValues: { note: initialNote },
+    defaultValues: { note: null },
   });
-  const { submit, isSubmitting, formError } = useFormSubmit(form, ({ note }) => onSubmit(note));
-  const isSuperseded = !isFlagOpen && !isSubmitting;
+  const draft = {
+    key: `flagNote/${flag.patientId}/${flag.id}`,
+    description: `A note for ${patientName}`,
+  };
+  const submission = usePortalForm(form, draft, ({ note }) => onSubmit(note));
+  const isSuperseded = !isFlagOpen && !submission.isSubmitting;
   return (
-    <ConfirmDialog
-      isOpen
+    <FormDialog
       title="Acknowledge this flag"
       message={`${flag.detail}. Acknowledging closes the flag and stops its alerts. It stays in the history, with your name.`}
-      confirmLabel="Acknowledge flag"
-      isLoading={isSubmitting}
-      isConfirmDisabled={isSuperseded}
-      error={
-        isSuperseded ? 'This flag has already been acknowledged. See the Flags tab.' : formError
+      submitLabel="Acknowledge flag"
+      submission={submission}
+      blockingError={
+        isSuperseded ? 'This flag has already been acknowledged. See the Flags tab.' : undefined
       }
-      onConfirm={submit}
-      onCancel={() => onCancel(form.getValues('note'))}>
+      onClose={onClose}>
       <FormTextField
         control={form.control}
         name="note"
@@ -60,6 +58,6 @@ export function AcknowledgeDialog({
         characterLimit={ACKNOWLEDGEMENT_NOTE_MAX_LENGTH}
         visibility={`${patientName} can read this note`}
       />
-    </ConfirmDialog>
+    </FormDialog>
   );
 }

@@ -1,18 +1,16 @@
 import type { DailyMood } from '@seaglass/domain/mood';
 import type { Patient } from '@seaglass/domain/patient';
-import { RECORD_DAY_COUNT } from '@seaglass/domain/summary';
 import { addDays } from '@seaglass/domain/time';
 import { useState, type ReactNode } from 'react';
 import { MoodChart } from '@/components/charts/MoodChart';
 import { DataView } from '@/components/data/DataView';
 import { useMedicationMarkers } from '@/components/medication/portal/use-patient-medications';
+import { PERIOD_OPTIONS } from '@/components/trends/period-options';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import type { LiveResult } from '@/hooks/use-live-data';
 import { useLocalTime } from '@/hooks/use-local-time';
-
-const RANGE_OPTIONS = [7, 30, RECORD_DAY_COUNT].map((value) => ({ value, label: `${value} days` }));
 
 interface DailyMoodCardProps {
   patient: Patient;
@@ -30,7 +28,7 @@ export function DailyMoodCard({ patient, recentDays }: DailyMoodCardProps): Reac
       accessory={
         <SegmentedControl
           label="Mood range"
-          options={RANGE_OPTIONS}
+          options={PERIOD_OPTIONS}
           value={dayCount}
           onChange={setDayCount}
         />

@@ -13,7 +13,6 @@ export function OpenFlagList({ patient, summary, record }: RecordProps): ReactNo
   const openFlags = useLiveData(record.openFlags);
   const responses = useLiveData(record.responses.PHQ9).data?.items;
   const [selectedFlag, setSelectedFlag] = useState<RiskFlag | null>(null);
-  const [unsentNotes, setUnsentNotes] = useState<Record<string, string | null>>({});
 
   if (!openFlags.data && openFlags.error && summary.openFlags.length > 0) {
     return (
@@ -40,16 +39,12 @@ export function OpenFlagList({ patient, summary, record }: RecordProps): ReactNo
           flag={selectedFlag}
           isFlagOpen={summary.openFlags.some(({ id }) => id === selectedFlag.id)}
           patientName={patient.displayName}
-          initialNote={unsentNotes[selectedFlag.id] ?? null}
           onSubmit={async (note) => {
             await record.acknowledgeFlag(selectedFlag.id, note);
             setSelectedFlag(null);
             showToast({ message: 'Flag acknowledged' });
           }}
-          onCancel={(note) => {
-            setUnsentNotes({ ...unsentNotes, [selectedFlag.id]: note });
-            setSelectedFlag(null);
-          }}
+          onClose={() => setSelectedFlag(null)}
         />
       )}
     </>

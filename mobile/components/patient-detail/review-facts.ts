@@ -1,6 +1,7 @@
 import type { Adherence } from '@seaglass/domain/medication';
 import { QUESTIONNAIRES, type QuestionnaireType } from '@seaglass/domain/questionnaire';
 import { formatScoreChange, type MoodReview, type ScoreReview } from '@seaglass/domain/summary';
+import { formatCount } from '@/components/data/format-count';
 import type { RowContentProps } from '@/components/ui/RowContent';
 
 export function describeScoreReview(
@@ -38,7 +39,7 @@ export function describeMoodReview(review: MoodReview): RowContentProps {
   if (loggedDayCount === 0) return { ...style, title: 'No mood logged' };
   return {
     ...style,
-    title: `${lowDayCount} low ${lowDayCount === 1 ? 'day' : 'days'} of ${loggedDayCount} logged`,
+    title: `${formatCount(lowDayCount, 'low day')} of ${loggedDayCount} logged`,
     subtitle: topTags.length > 0 ? `Most often with ${topTags.join(', ')}` : null,
   };
 }

@@ -9,6 +9,7 @@ import {
   type PatientSummary,
 } from '@seaglass/domain/summary';
 import { memo, useMemo, type ReactNode } from 'react';
+import { formatCount } from '@/components/data/format-count';
 import { DataTable } from '@/components/portal/DataTable';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -63,7 +64,7 @@ export const PatientTable = memo(function PatientTable({
         <Banner
           tone="warning"
           icon="flag"
-          message={`This view hides ${hiddenFlaggedCount} ${hiddenFlaggedCount === 1 ? 'patient' : 'patients'} with an open flag.`}
+          message={`This view hides ${formatCount(hiddenFlaggedCount, 'patient')} with an open flag.`}
           action={resetAction}
         />
       )}

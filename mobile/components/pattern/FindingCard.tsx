@@ -1,8 +1,8 @@
 import type { DayGroup, Finding } from '@seaglass/domain/pattern';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatCount } from '@/components/admin/shared/format-count';
 import { formatMoodMean } from '@/components/charts/mood-chart-layout';
+import { formatCount } from '@/components/data/format-count';
 import { Card } from '@/components/ui/Card';
 import { MoodFace } from '@/components/ui/MoodFace';
 import { RowContent } from '@/components/ui/RowContent';

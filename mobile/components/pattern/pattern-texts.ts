@@ -1,6 +1,6 @@
 import { HEALTH_METRIC_LABELS, formatHealthValue } from '@seaglass/domain/health';
 import { type Finding, MIN_GROUP_DAY_COUNT, type PendingPattern } from '@seaglass/domain/pattern';
-import { formatCount } from '@/components/admin/shared/format-count';
+import { formatCount } from '@/components/data/format-count';
 import { METRIC_STYLES } from '@/components/health/metric-styles';
 import { formatTag } from '@/components/mood/mood-tags';
 import type { RowContentProps } from '@/components/ui/RowContent';

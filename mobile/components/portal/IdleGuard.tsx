@@ -1,11 +1,12 @@
 import { SECOND_MS } from '@seaglass/domain/core';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { usePortalStore } from '@/hooks/use-portal';
+import { usePortal, usePortalStore } from '@/hooks/use-portal';
 import { createIdleStore } from '@/stores/idle-store';
 
 const ACTIVITY_EVENTS = ['pointerdown', 'pointermove', 'keydown', 'wheel', 'input'];
@@ -16,6 +17,7 @@ interface IdleWarningProps {
 }
 
 function IdleWarning({ signOutAt, onExtend }: IdleWarningProps): ReactNode {
+  const { unsavedWork } = usePortal();
   const secondCount = Math.max(0, Math.ceil((signOutAt - useCurrentTime(SECOND_MS)) / SECOND_MS));
   return (
     <Sheet
@@ -26,6 +28,9 @@ function IdleWarning({ signOutAt, onExtend }: IdleWarningProps): ReactNode {
       <Text tone="muted">
         {`To keep patient records private, you will be signed out in ${secondCount} s. Alerts will still reach you.`}
       </Text>
+      {unsavedWork.size > 0 && (
+        <Banner tone="warning" message="You have unsaved work, which would be lost." />
+      )}
     </Sheet>
   );
 }

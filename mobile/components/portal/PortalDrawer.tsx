@@ -1,12 +1,9 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Avatar } from '@/components/ui/Avatar';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { useAccount } from '@/hooks/use-account';
 import { DrawerLink, type NavigationItem } from './DrawerLink';
 import { PortalBrand } from './PortalBrand';
+import { SignOutButton } from './SignOutButton';
 import { usePortalLayout } from './use-portal-layout';
 
 interface PortalDrawerProps {
@@ -15,7 +12,6 @@ interface PortalDrawerProps {
 }
 
 export function PortalDrawer({ navigationItems, onClose }: PortalDrawerProps): ReactNode {
-  const { user, session } = useAccount();
   const { isDrawerPermanent } = usePortalLayout();
   const isOpen = useDrawerStatus() === 'open';
   const drawerRef = useRef<View>(null);
@@ -41,20 +37,7 @@ export function PortalDrawer({ navigationItems, onClose }: PortalDrawerProps): R
           <DrawerLink key={item.href} {...item} onPress={onClose} />
         ))}
         <View className="min-h-6 grow" />
-        <Touchable
-          label={`${user.displayName} Sign out`}
-          onPress={() => void session.signOut('user')}
-          className="flex-row items-center gap-3 rounded-input px-2 hover:bg-on-sidebar/5">
-          <Avatar name={user.displayName} size={38} tone="primary" />
-          <View className="flex-1 items-start">
-            <Text variant="label" tone="onSidebar" numberOfLines={1}>
-              {user.displayName}
-            </Text>
-            <Text variant="caption" weight="semibold" tone="onSidebarMuted">
-              Sign out
-            </Text>
-          </View>
-        </Touchable>
+        <SignOutButton />
       </ScrollView>
     </View>
   );

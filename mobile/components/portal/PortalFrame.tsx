@@ -6,6 +6,7 @@ import { IdleGuard } from './IdleGuard';
 import { PortalDrawer } from './PortalDrawer';
 import { PortalScene } from './PortalScene';
 import { DRAWER_WIDTH, usePortalLayout } from './use-portal-layout';
+import { useUnloadWarning } from './use-unload-warning';
 
 interface PortalFrameProps {
   navigationItems: readonly NavigationItem[];
@@ -16,6 +17,7 @@ interface PortalFrameProps {
 export function PortalFrame({ banner, navigationItems }: PortalFrameProps): ReactNode {
   const colors = useThemeColors();
   const { isDrawerPermanent } = usePortalLayout();
+  useUnloadWarning();
   return (
     <IdleGuard>
       <Drawer

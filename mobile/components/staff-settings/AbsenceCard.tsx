@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { FormPortalDateField } from '@/components/portal/FormPortalDateField';
+import { usePortalForm } from '@/components/portal/use-portal-form';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
-import { useFormSubmit } from '@/components/ui/use-form-submit';
 import { useAccount } from '@/hooks/use-account';
 import { useAction } from '@/hooks/use-action';
 import { useLocalTime } from '@/hooks/use-local-time';
@@ -29,7 +29,8 @@ export function AbsenceCard(): ReactNode {
     resolver: standardSchemaResolver(absenceDatesSchema),
     defaultValues: absence ?? EMPTY_DATES,
   });
-  const { submit, isSubmitting, formError } = useFormSubmit(form, async (dates) => {
+  const draft = { key: 'absence', description: 'Your absence dates' };
+  const { submit, isSubmitting, formError } = usePortalForm(form, draft, async (dates) => {
     await saveAbsence(dates);
     showToast({ message: 'Absence saved' });
   });

@@ -3,6 +3,7 @@ import { userProfileSchema } from '@seaglass/domain/user';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { PersonCell } from '@/components/portal/PersonCell';
+import { usePortalForm } from '@/components/portal/use-portal-form';
 import { listTimezoneOptions } from '@/components/profile/timezone-options';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -10,7 +11,6 @@ import { Card } from '@/components/ui/Card';
 import { FormSelect } from '@/components/ui/FormSelect';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useToast } from '@/components/ui/Toast';
-import { useFormSubmit } from '@/components/ui/use-form-submit';
 import { useAccount } from '@/hooks/use-account';
 
 const staffProfileSchema = userProfileSchema.pick({ displayName: true, timezone: true });
@@ -22,7 +22,8 @@ export function StaffProfileCard(): ReactNode {
     resolver: standardSchemaResolver(staffProfileSchema),
     defaultValues: { displayName: user.displayName, timezone: user.timezone },
   });
-  const { submit, isSubmitting, formError } = useFormSubmit(form, async (profile) => {
+  const draft = { key: 'profile', description: 'Changes to your profile' };
+  const { submit, isSubmitting, formError } = usePortalForm(form, draft, async (profile) => {
     await account.saveProfile(profile);
     showToast({ message: 'Profile saved' });
   });

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
+import { formatCount } from '@/components/data/format-count';
 import { Select } from '@/components/ui/Select';
 import { useAdmin, useAdminData } from '@/hooks/use-admin';
 import { ActionDialog } from '../shared/ActionDialog';
-import { formatCount } from '../shared/format-count';
 import { useExpertOptions } from '../shared/use-expert-options';
 import { AssignmentPreview } from './AssignmentPreview';
 

@@ -1,6 +1,7 @@
 import type { AdminPatientFilter, AdminPatientRow } from '@seaglass/domain/admin';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { formatCount } from '@/components/data/format-count';
 import { DataTable, type TableColumn } from '@/components/portal/DataTable';
 import { PersonCell } from '@/components/portal/PersonCell';
 import { Banner } from '@/components/ui/Banner';
@@ -13,7 +14,6 @@ import { useAdminTable } from '@/hooks/use-admin-table';
 import { PATIENT_DETAIL_COLUMNS } from '../patients/patient-columns';
 import { DEFAULT_PATIENT_FILTER, PatientFilterBar } from '../patients/PatientFilterBar';
 import { PatientsEmptyState } from '../patients/PatientsEmptyState';
-import { formatCount } from '../shared/format-count';
 import { AssignExpertDialog } from './AssignExpertDialog';
 
 export function AssignPatientsPanel({

@@ -2,12 +2,12 @@ import type { AffectedAppointment } from '@seaglass/domain/admin';
 import { formatTimezone } from '@seaglass/domain/time';
 import type { ReactNode } from 'react';
 import { DataView } from '@/components/data/DataView';
+import { formatCount } from '@/components/data/format-count';
 import { Banner } from '@/components/ui/Banner';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import type { LiveResult } from '@/hooks/use-live-data';
 import { useLocalTime } from '@/hooks/use-local-time';
-import { formatCount } from '../shared/format-count';
 
 export function AssignmentPreview({
   result,

@@ -1,6 +1,7 @@
 import { needsCover } from '@seaglass/domain/absence';
 import type { StaffRow } from '@seaglass/domain/admin';
 import { type ReactNode, useState } from 'react';
+import { formatCount } from '@/components/data/format-count';
 import { DataTable, type TableColumn } from '@/components/portal/DataTable';
 import { PersonCell } from '@/components/portal/PersonCell';
 import { Badge } from '@/components/ui/Badge';
@@ -8,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useStaff } from '@/hooks/use-admin';
 import { getTableError } from '@/hooks/use-admin-table';
-import { formatCount } from '../shared/format-count';
 import { formatAbsenceDates } from '../shared/use-expert-options';
 import { AssignCoverDialog } from './AssignCoverDialog';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { formatCount } from '@/components/data/format-count';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/use-action';
 import type { ImportRun } from '@/stores/patient-import-store';
-import { formatCount } from '../shared/format-count';
 import { usePrintLetters } from '../shared/use-print-letters';
 import { usePatientImport } from './use-patient-import';
 

@@ -3,6 +3,7 @@ import { type ImportRow, parsePatientCsv, reviewImportRows } from '@seaglass/dom
 import { formatDate } from '@seaglass/domain/time';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
+import { formatCount } from '@/components/data/format-count';
 import { DataTable, type TableColumn } from '@/components/portal/DataTable';
 import { PersonCell } from '@/components/portal/PersonCell';
 import { Banner } from '@/components/ui/Banner';
@@ -11,7 +12,6 @@ import { Card } from '@/components/ui/Card';
 import { RowContent } from '@/components/ui/RowContent';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useLocalTime } from '@/hooks/use-local-time';
-import { formatCount } from '../shared/format-count';
 import { DateOrderCard } from './DateOrderCard';
 import { ImportErrorTable } from './ImportErrorTable';
 import { usePatientImport } from './use-patient-import';

@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
+import { formatCount } from '@/components/data/format-count';
 import { StatCard, StatCardRow } from '@/components/portal/StatCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -7,29 +8,21 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useIdleSuspension } from '@/hooks/use-idle-suspension';
-import type { ImportRun } from '@/stores/patient-import-store';
-import { formatCount } from '../shared/format-count';
+import {
+  type ImportRun,
+  hasUnprintedLetters,
+  isImportRunning,
+} from '@/stores/patient-import-store';
 import { ImportErrorTable } from './ImportErrorTable';
 import { ImportLettersCard } from './ImportLettersCard';
 import { usePatientImport } from './use-patient-import';
-
-function useUnloadWarning(isActive: boolean): void {
-  useEffect(() => {
-    if (!isActive) return;
-    const requestConfirmation = (event: BeforeUnloadEvent): void => event.preventDefault();
-    window.addEventListener('beforeunload', requestConfirmation);
-    return () => window.removeEventListener('beforeunload', requestConfirmation);
-  }, [isActive]);
-}
 
 export function ImportProgress({ run }: { run: ImportRun }): ReactNode {
   const { rows, processedCount, failureMessage, invitations, existingPatients, errors } = run;
   const { resumeImport, reset } = usePatientImport();
   const [isLeaving, setIsLeaving] = useState(false);
-  const isRunning = processedCount < rows.length && !failureMessage;
-  const hasUnprintedLetters = invitations.length > 0 && !run.areLettersPrinted;
+  const isRunning = isImportRunning(run);
   useIdleSuspension(isRunning);
-  useUnloadWarning(isRunning || hasUnprintedLetters);
 
   const stoppedTitle = failureMessage ? 'Import paused' : 'Import finished';
   return (
@@ -42,7 +35,7 @@ export function ImportProgress({ run }: { run: ImportRun }): ReactNode {
               label="Import another file"
               variant="neutral"
               isCompact
-              onPress={hasUnprintedLetters ? () => setIsLeaving(true) : reset}
+              onPress={hasUnprintedLetters(run) ? () => setIsLeaving(true) : reset}
             />
           )
         }>

@@ -7,14 +7,14 @@ import {
 import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
+import { FormDialog } from '@/components/portal/FormDialog';
 import { FormPortalDateField } from '@/components/portal/FormPortalDateField';
+import { usePortalForm } from '@/components/portal/use-portal-form';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Select } from '@/components/ui/Select';
 import { useToast } from '@/components/ui/Toast';
-import { useFormSubmit } from '@/components/ui/use-form-submit';
 import { useAdmin } from '@/hooks/use-admin';
 import { useLocalTime } from '@/hooks/use-local-time';
-import { FormSheet } from '../shared/FormSheet';
 import { InvitationDialog } from '../shared/InvitationDialog';
 import { useExpertOptions } from '../shared/use-expert-options';
 
@@ -36,7 +36,8 @@ export function PatientFormDialog({ patient, onClose }: PatientFormDialogProps):
     resolver: standardSchemaResolver(newPatientSchema),
     defaultValues: patient ?? EMPTY_PATIENT,
   });
-  const submission = useFormSubmit(form, async (values) => {
+  const draft = { key: `patient/${patient?.id ?? 'new'}`, description: 'A patient’s details' };
+  const submission = usePortalForm(form, draft, async (values) => {
     const result = await (patient
       ? admin.updatePatient({ ...values, patientId: patient.id })
       : admin.createPatient(values));
@@ -50,11 +51,10 @@ export function PatientFormDialog({ patient, onClose }: PatientFormDialogProps):
   const fieldProps = { control, autoComplete: 'off', onSubmitEditing: submission.submit } as const;
   const isEmailLocked = patient !== undefined && patient.status !== 'invited';
   return (
-    <FormSheet
+    <FormDialog
       title={patient ? 'Edit patient' : 'New patient'}
       submitLabel={patient ? 'Save changes' : 'Create patient'}
       submission={submission}
-      isDirty={form.formState.isDirty}
       onClose={onClose}>
       <FormTextField {...fieldProps} name="displayName" label="Name" />
       <FormTextField
@@ -102,6 +102,6 @@ export function PatientFormDialog({ patient, onClose }: PatientFormDialogProps):
           )}
         />
       )}
-    </FormSheet>
+    </FormDialog>
   );
 }

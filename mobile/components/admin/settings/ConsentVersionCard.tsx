@@ -2,6 +2,8 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { consentVersionSchema } from '@seaglass/domain/admin';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { FormDialog } from '@/components/portal/FormDialog';
+import { usePortalForm } from '@/components/portal/use-portal-form';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -9,9 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
-import { useFormSubmit } from '@/components/ui/use-form-submit';
 import { useAdmin } from '@/hooks/use-admin';
-import { FormSheet } from '../shared/FormSheet';
 
 function ConsentVersionDialog({
   version,
@@ -30,17 +30,17 @@ function ConsentVersionDialog({
     resolver: standardSchemaResolver(schema),
     defaultValues: { consentVersion: '' },
   });
-  const submission = useFormSubmit(form, async (values) => {
+  const draft = { key: 'consentVersion', description: 'A new consent version' };
+  const submission = usePortalForm(form, draft, async (values) => {
     await admin.saveClinicSettings(values);
     showToast({ message: 'Consent version saved' });
     onClose();
   });
   return (
-    <FormSheet
+    <FormDialog
       title="New consent version"
       submitLabel="Ask every patient again"
       submission={submission}
-      isDirty={form.formState.isDirty}
       onClose={onClose}>
       <Banner
         tone="warning"
@@ -52,7 +52,7 @@ function ConsentVersionDialog({
         label="New version"
         hint={`The current version is ${version}.`}
       />
-    </FormSheet>
+    </FormDialog>
   );
 }
 

@@ -1,9 +1,9 @@
 import { isAssignableExpert } from '@seaglass/domain/absence';
 import type { StaffRow } from '@seaglass/domain/admin';
 import { formatDate } from '@seaglass/domain/time';
+import { formatCount } from '@/components/data/format-count';
 import type { SelectOption } from '@/components/ui/SelectOptionList';
 import { useStaff } from '@/hooks/use-admin';
-import { formatCount } from './format-count';
 
 export function formatAbsenceDates({
   startDate,

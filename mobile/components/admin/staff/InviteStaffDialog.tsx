@@ -2,12 +2,12 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type IssuedInvitation, type NewStaff, newStaffSchema } from '@seaglass/domain/admin';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { FormDialog } from '@/components/portal/FormDialog';
+import { usePortalForm } from '@/components/portal/use-portal-form';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { useFormSubmit } from '@/components/ui/use-form-submit';
 import { useAdmin } from '@/hooks/use-admin';
-import { FormSheet } from '../shared/FormSheet';
 import { InvitationDialog } from '../shared/InvitationDialog';
 
 const EMPTY_STAFF: NewStaff = { role: 'expert', displayName: '', email: '', licenceNumber: null };
@@ -31,7 +31,8 @@ export function InviteStaffDialog({ onClose }: { onClose: () => void }): ReactNo
     defaultValues: EMPTY_STAFF,
   });
   const { field: role } = useController({ control: form.control, name: 'role' });
-  const submission = useFormSubmit(form, async (values) =>
+  const draft = { key: 'staffInvitation', description: 'A staff invitation' };
+  const submission = usePortalForm(form, draft, async (values) =>
     setInvitation((await admin.inviteStaff(values)).invitation)
   );
   if (invitation) return <InvitationDialog invitation={invitation} onClose={onClose} />;
@@ -42,11 +43,10 @@ export function InviteStaffDialog({ onClose }: { onClose: () => void }): ReactNo
     onSubmitEditing: submission.submit,
   } as const;
   return (
-    <FormSheet
+    <FormDialog
       title="Invite staff"
       submitLabel="Create invitation"
       submission={submission}
-      isDirty={form.formState.isDirty}
       onClose={onClose}>
       <SegmentedControl
         label="Role"
@@ -68,6 +68,6 @@ export function InviteStaffDialog({ onClose }: { onClose: () => void }): ReactNo
       {role.value === 'expert' && (
         <FormTextField {...fieldProps} name="licenceNumber" label="Licence number" isNullable />
       )}
-    </FormSheet>
+    </FormDialog>
   );
 }

@@ -1,12 +1,12 @@
 import { NO_EXPERT_FILTER, type StaffRow } from '@seaglass/domain/admin';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { formatCount } from '@/components/data/format-count';
 import { Banner } from '@/components/ui/Banner';
 import { useAccount } from '@/hooks/use-account';
 import { useAdmin } from '@/hooks/use-admin';
 import { ActionDialog } from '../shared/ActionDialog';
 import { ActionMenu, type MenuItem } from '../shared/ActionMenu';
-import { formatCount } from '../shared/format-count';
 import { listInvitationMenuItems } from '../shared/invitation-menu-items';
 import { IssueInvitationDialog } from '../shared/IssueInvitationDialog';
 import { RevokeInvitationDialog } from '../shared/RevokeInvitationDialog';

@@ -2,7 +2,7 @@ import { calculateMean } from '@seaglass/domain/core';
 import { formatHealthValue } from '@seaglass/domain/health';
 import type { ReviewPeriod } from '@seaglass/domain/summary';
 import type { ReactNode } from 'react';
-import { formatCount } from '@/components/admin/shared/format-count';
+import { formatCount } from '@/components/data/format-count';
 import { ReviewFact } from '@/components/patient-detail/ReviewFact';
 import { METRIC_STYLES } from '../metric-styles';
 import { usePatientSamples } from './use-patient-samples';

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 
-import { MedicationFormSheet } from './MedicationFormSheet';
+import { MedicationFormDialog } from './MedicationFormDialog';
 
 export function AssignMedicationButton({ patient }: { patient: Patient }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -17,7 +17,7 @@ export function AssignMedicationButton({ patient }: { patient: Patient }): React
         label="Assign medication"
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <MedicationFormSheet patient={patient} onClose={() => setIsOpen(false)} />}
+      {isOpen && <MedicationFormDialog patient={patient} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useToast } from '@/components/ui/Toast';
 import { useAction } from '@/hooks/use-action';
 
-import { MedicationFormSheet } from './MedicationFormSheet';
+import { MedicationFormDialog } from './MedicationFormDialog';
 import { usePatientMedicationStore } from './use-patient-medications';
 
 interface MedicationActionsProps {
@@ -45,7 +45,7 @@ export function MedicationActions({ patient, medication }: MedicationActionsProp
         onPress={() => setOpenDialog('stop')}
       />
       {openDialog === 'edit' && (
-        <MedicationFormSheet patient={patient} medication={medication} onClose={closeDialog} />
+        <MedicationFormDialog patient={patient} medication={medication} onClose={closeDialog} />
       )}
       <ConfirmDialog
         isOpen={openDialog === 'stop'}

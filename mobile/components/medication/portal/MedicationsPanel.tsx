@@ -11,7 +11,7 @@ import { useLocalTime } from '@/hooks/use-local-time';
 
 import { DoseHistoryCard } from './DoseHistoryCard';
 import { MedicationChangesCard } from './MedicationChangesCard';
-import { MedicationFormSheet } from './MedicationFormSheet';
+import { MedicationFormDialog } from './MedicationFormDialog';
 import { MedicationListCard } from './MedicationListCard';
 import { useCalendarDoses } from './use-calendar-doses';
 
@@ -32,7 +32,9 @@ function NoMedications({ patient }: { patient: Patient }): ReactNode {
           canAssign ? { label: 'Assign the first', onPress: () => setIsFormOpen(true) } : undefined
         }
       />
-      {isFormOpen && <MedicationFormSheet patient={patient} onClose={() => setIsFormOpen(false)} />}
+      {isFormOpen && (
+        <MedicationFormDialog patient={patient} onClose={() => setIsFormOpen(false)} />
+      )}
     </Card>
   );
 }

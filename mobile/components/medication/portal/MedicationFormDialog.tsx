@@ -13,14 +13,12 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { FormDialog } from '@/components/portal/FormDialog';
 import { FormPortalDateField } from '@/components/portal/FormPortalDateField';
+import { usePortalForm } from '@/components/portal/use-portal-form';
 import { Banner } from '@/components/ui/Banner';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Sheet } from '@/components/ui/Sheet';
-import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useToast } from '@/components/ui/Toast';
-import { useFormSubmit } from '@/components/ui/use-form-submit';
 import { useApp } from '@/hooks/use-app';
 import { useLocalTime } from '@/hooks/use-local-time';
 
@@ -41,24 +39,23 @@ function createEmptyDetails(startDate: string): MedicationDetails {
   };
 }
 
-interface MedicationFormSheetProps {
+interface MedicationFormDialogProps {
   patient: Patient;
   /** Omitted for a new medication. */
   medication?: Medication;
   onClose: () => void;
 }
 
-export function MedicationFormSheet({
+export function MedicationFormDialog({
   patient,
   medication,
   onClose,
-}: MedicationFormSheetProps): ReactNode {
+}: MedicationFormDialogProps): ReactNode {
   const { device } = useApp().dependencies;
   const store = usePatientMedicationStore(patient);
   const { today } = useLocalTime(patient.timezone);
   const showToast = useToast();
   const [medicationId] = useState(() => medication?.id ?? device.createId());
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const patientName = getShortName(patient.displayName);
 
   const form = useForm<MedicationFormValues>({
@@ -67,9 +64,12 @@ export function MedicationFormSheet({
       details: medication ? getMedicationDetails(medication) : createEmptyDetails(today),
     },
   });
-  const { control, formState } = form;
-  const { isDirty } = formState;
-  const submission = useFormSubmit(form, async ({ details }) => {
+  const { control } = form;
+  const draft = {
+    key: `medication/${patient.id}/${medication?.id ?? 'new'}`,
+    description: `A medication for ${patient.displayName}`,
+  };
+  const submission = usePortalForm(form, draft, async ({ details }) => {
     await store.saveMedication(medicationId, details);
     showToast({ message: 'Medication saved' });
     onClose();
@@ -77,11 +77,11 @@ export function MedicationFormSheet({
 
   const timesHint = `In ${formatTimezone(patient.timezone)} time.${medication ? ' New times start tomorrow.' : ''}`;
   return (
-    <Sheet
-      isOpen
+    <FormDialog
       title={medication ? 'Edit medication' : 'Assign medication'}
-      onClose={() => (isDirty ? setIsConfirmingDiscard(true) : onClose())}
-      footer={<SubmitButton label={`Save and notify ${patientName}`} submission={submission} />}>
+      submitLabel={`Save and notify ${patientName}`}
+      submission={submission}
+      onClose={onClose}>
       <View className="flex-row flex-wrap gap-3">
         <FormTextField
           control={control}
@@ -124,16 +124,6 @@ export function MedicationFormSheet({
         />
       </View>
       <Banner tone="neutral" message="This is not a prescription or a medical record." />
-      <ConfirmDialog
-        isOpen={isConfirmingDiscard}
-        isDestructive
-        title="Discard your changes?"
-        message="They haven't been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
-    </Sheet>
+    </FormDialog>
   );
 }
