@@ -22,8 +22,13 @@ function clearEndedAbsence(context: BackendContext, expertId: string, now: numbe
 async function applyExpertAbsence(context: BackendContext, expert: User): Promise<void> {
   const now = context.clock.getCurrentTime();
   if (hasAbsenceEnded(expert, now)) await clearEndedAbsence(context, expert.id, now);
-  if (expert.status === 'inactive' || getCurrentAbsence(expert, now)) {
+  if (expert.status === 'inactive') {
     await syncExpertPatients(context, expert.id);
+  } else if (getCurrentAbsence(expert, now)) {
+    // The job's first step has already read the patients whose `expertAbsence` is set.
+    const patients = context.firestore.collection(COLLECTIONS.patients);
+    const assignedPatients = patients.where('assignedExpertId', '==', expert.id);
+    await syncCareTeams(context, assignedPatients.where('expertAbsence', '==', null));
   }
 }
 
