@@ -12,6 +12,7 @@ import { expoBackgroundTask } from '@/adapters/expo-background-task';
 import { expoBiometrics } from '@/adapters/expo-biometrics';
 import { expoExportFiles } from '@/adapters/expo-export-files';
 import { createExpoLocalNotifications } from '@/adapters/expo-local-notifications';
+import { syncFirestoreNetwork } from '@/adapters/firestore-network';
 import { createServerClient } from '@/adapters/firestore-server-client';
 import { nativeDateTimePicker } from '@/adapters/native-date-time-picker';
 import { phoneHealthSource } from '@/adapters/phone-health-source';
@@ -36,9 +37,11 @@ export function createPhoneDependencies(settings: AppSettings): {
     pushGateway: phonePushGateway,
     crashReporter: createSentryCrashReporter(settings.sentryDsn),
   });
+  const firestore = getFirestore(app.firebaseApp);
+  syncFirestoreNetwork(firestore, app.dependencies.network);
   const dependencies: PatientDependencies = {
     ...app.dependencies,
-    server: createServerClient(getFirestore(app.firebaseApp), app.dependencies.call),
+    server: createServerClient(firestore, app.dependencies.call),
     cipher,
     dialer,
     dateTimePicker: nativeDateTimePicker,

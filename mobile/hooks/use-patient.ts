@@ -1,4 +1,4 @@
-import type { ClinicConfig } from '@seaglass/domain/consent';
+import type { ClinicConfig, OnboardingStep } from '@seaglass/domain/consent';
 import { type Patient, getAssignedExpertName } from '@seaglass/domain/patient';
 import { getShortName } from '@seaglass/domain/user';
 import { createContext } from 'react';
@@ -11,6 +11,7 @@ export interface SignedInPatient {
   stores: PatientStores;
   patient: Patient;
   clinicConfig: ClinicConfig;
+  onboardingStep: OnboardingStep;
 }
 
 /** Null until a patient is signed in and their profile has loaded. */

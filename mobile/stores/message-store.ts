@@ -1,13 +1,25 @@
 import { mergeById, parseInput } from '@seaglass/domain/core';
-import { type Message, createMessage, messageBodySchema } from '@seaglass/domain/message';
+import {
+  type Message,
+  createMessage,
+  listUnreadMessages,
+  messageBodySchema,
+} from '@seaglass/domain/message';
 import { MESSAGE_PAGE_SIZE, createMessageService } from '@/services/message-service';
-import { type PagedLiveData, createPagedLiveData } from './core/live-data';
+import {
+  type LiveData,
+  type PagedLiveData,
+  createLiveData,
+  createPagedLiveData,
+} from './core/live-data';
 import type { OutboxQueue } from './core/outbox-types';
 import type { PatientContext } from './core/patient-context';
 import type { SessionContext } from './core/session-context';
 
 export interface MessageStore {
   thread: PagedLiveData<Message>;
+  /** For the badge, which would otherwise read a page of the thread at every start. */
+  unreadMessages: LiveData<Message[]>;
   queue: OutboxQueue<Message>;
   /** Resolves when the message is on disk. */
   sendMessage(body: string): Promise<void>;
@@ -28,9 +40,13 @@ export function createOwnMessage(
   });
 }
 
-/** Keeps an acknowledged message visible until the listener reports it, and then prefers that copy. */
+/** Shows `messages` until the thread's listener reports them, and then prefers those copies. */
+function addMessages(thread: PagedLiveData<Message>, messages: Message[]): void {
+  thread.updateData((page) => ({ ...page, items: mergeById(messages, page.items) }));
+}
+
 export function addSentMessage(thread: PagedLiveData<Message>, message: Message): void {
-  thread.updateData((page) => ({ ...page, items: mergeById([message], page.items) }));
+  addMessages(thread, [message]);
 }
 
 export function createMessageStore(context: PatientContext): MessageStore {
@@ -40,6 +56,15 @@ export function createMessageStore(context: PatientContext): MessageStore {
     cache,
     key: 'messages',
   });
+  const unreadMessages = createLiveData(service.subscribeToUnread, {
+    cache,
+    key: 'unreadMessages',
+  });
+  // What the badge counts is then readable offline too.
+  unreadMessages.store.subscribe(({ data = [] }) =>
+    addMessages(thread, listUnreadMessages(data, patientId))
+  );
+
   const queue = outbox.register<Message>({
     kind: 'message',
     schemaVersion: 1,
@@ -53,6 +78,7 @@ export function createMessageStore(context: PatientContext): MessageStore {
   return {
     thread,
     queue,
+    unreadMessages,
     markRead: service.markRead,
     async sendMessage(body) {
       const message = createOwnMessage(context, patientId, body);

@@ -1,4 +1,4 @@
-import { AppError, getPatientCollectionPath } from '@seaglass/domain/core';
+import { AppError, getPatientCollectionPath, getUserPath } from '@seaglass/domain/core';
 import { applyJournalWrite } from '@seaglass/domain/journal';
 
 import { createEmulatorClinic, waitForState } from '@/test-support/emulator-clinic';
@@ -208,4 +208,12 @@ it('gives one response, one flag and 10 points for a double Finish with a lost r
   expect(await listDocuments('questionnaireResponses')).toHaveLength(1);
   expect(await listDocuments('riskFlags')).toHaveLength(1);
   expect(await listDocuments('privateState')).toMatchObject([{ balance: 10 }]);
+});
+
+it("disconnects and reconnects Firestore with the phone's network", async () => {
+  const getUser = () => phone.server.getDocument(getUserPath(patient.id));
+  await phone.goOffline();
+  await expect(getUser()).rejects.toMatchObject({ reason: 'unavailable' });
+  await phone.reconnect();
+  await expect(getUser()).resolves.toMatchObject({ id: patient.id });
 });

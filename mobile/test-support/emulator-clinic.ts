@@ -4,13 +4,9 @@ import path from 'node:path';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { deleteApp, initializeApp } from 'firebase/app';
-import {
-  connectFirestoreEmulator,
-  disableNetwork,
-  enableNetwork,
-  getFirestore,
-} from 'firebase/firestore';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 
+import { syncFirestoreNetwork } from '@/adapters/firestore-network';
 import { createServerClient } from '@/adapters/firestore-server-client';
 import { openPatientStores } from '@/stores/patient-stores';
 import { createSessionStore } from '@/stores/session-store';
@@ -70,6 +66,7 @@ export function createEmulatorClinic() {
       return backend.call(callable, user, input);
     });
     const phone = { ...createTestPhone({ user }), ...deviceOverrides, server };
+    syncFirestoreNetwork(firestore, phone.network);
     const sessionStore = createSessionStore(phone, 'phone', (session) =>
       openPatientStores(phone, session)
     );
@@ -92,12 +89,8 @@ export function createEmulatorClinic() {
       ...phone,
       stores,
       waitForSync,
-      async goOffline() {
-        phone.network.setState({ isOnline: false });
-        await disableNetwork(firestore);
-      },
+      goOffline: async () => phone.network.setState({ isOnline: false }),
       async reconnect() {
-        await enableNetwork(firestore);
         phone.network.setState({ isOnline: true });
         await waitForSync();
       },

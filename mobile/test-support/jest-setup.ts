@@ -1,9 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 
 // The default of one second is too short for a whole route tree on a busy machine.
 configure({ asyncUtilTimeout: 5000 });
+
+// The preset ends a native animation on a timer, after which the tab bar sets state outside `act`.
+NativeModules.NativeAnimatedModule.startAnimatingNode = () => {};
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 

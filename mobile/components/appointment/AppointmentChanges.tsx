@@ -34,7 +34,7 @@ export function AppointmentChanges({ appointment }: { appointment: Appointment }
     return (
       <Banner
         message={APPOINTMENT_ERROR_MESSAGES.too_late_to_change}
-        action={{ label: 'Send a message', onPress: () => router.push('/messages') }}
+        action={{ label: 'Send a message', onPress: () => router.navigate('/messages') }}
       />
     );
   }
@@ -48,7 +48,7 @@ export function AppointmentChanges({ appointment }: { appointment: Appointment }
             icon="calendar-outline"
             title="Reschedule"
             isDisabled={!isOnline}
-            onPress={() => router.push(`/appointments/book?rescheduleId=${appointment.id}`)}
+            onPress={() => router.navigate(`/appointments/book?rescheduleId=${appointment.id}`)}
           />
         )}
         <ListRow

@@ -37,7 +37,7 @@ export function AppointmentFooter({ appointment }: { appointment: Appointment })
         label="Join"
         icon="videocam"
         isDisabled={refusal !== null || !isOnline}
-        onPress={() => router.push(getCallLink(appointment.id, 'patient'))}
+        onPress={() => router.navigate(getCallLink(appointment.id, 'patient'))}
       />
     </>
   );

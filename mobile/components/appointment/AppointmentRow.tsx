@@ -24,7 +24,7 @@ export function AppointmentRow({ appointment }: { appointment: Appointment }): R
   const time = formatTime(startAt);
 
   function openDetail(): void {
-    router.push(`/appointments/${id}`);
+    router.navigate(`/appointments/${id}`);
   }
 
   if (!isAppointmentActive(appointment)) {
@@ -50,7 +50,11 @@ export function AppointmentRow({ appointment }: { appointment: Appointment }): R
       onPress={openDetail}
       action={
         canJoin && (
-          <Button label="Join" isCompact onPress={() => router.push(getCallLink(id, 'patient'))} />
+          <Button
+            label="Join"
+            isCompact
+            onPress={() => router.navigate(getCallLink(id, 'patient'))}
+          />
         )
       }
     />

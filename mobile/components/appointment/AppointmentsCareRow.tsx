@@ -20,7 +20,7 @@ export function AppointmentsCareRow(): ReactNode {
           ? `Next: ${formatStartDay(startAt)} at ${formatTime(startAt)}`
           : 'Book a video visit'
       }
-      onPress={() => router.push('/appointments')}
+      onPress={() => router.navigate('/appointments')}
     />
   );
 }

@@ -25,7 +25,11 @@ export function AppointmentsScreen(): ReactNode {
       title="Visits"
       offlineMessage={OFFLINE_MESSAGE}
       footer={
-        <Button label="Book a visit" icon="add" onPress={() => router.push('/appointments/book')} />
+        <Button
+          label="Book a visit"
+          icon="add"
+          onPress={() => router.navigate('/appointments/book')}
+        />
       }>
       <SegmentedControl
         label="Visits"

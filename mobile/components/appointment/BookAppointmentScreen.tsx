@@ -108,7 +108,7 @@ export function BookAppointmentScreen(): ReactNode {
             illustration="calendar"
             title="No open times right now"
             message={`You can ask ${shortName} for a time.`}
-            action={{ label: 'Send a message', onPress: () => router.push('/messages') }}
+            action={{ label: 'Send a message', onPress: () => router.navigate('/messages') }}
           />
         }
       />

@@ -1,9 +1,9 @@
 import type { AvailabilitySlot } from '@seaglass/domain/availability';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/use-is-online';
 
@@ -33,12 +33,12 @@ export function BookingFooter({
     <>
       {errorMessage && <Banner tone="danger" message={errorMessage} />}
       {selectedSlot && !errorMessage && (
-        <View aria-live="polite" className="pb-1">
+        <LiveRegion className="pb-1">
           <Text variant="heading">{formatStart(selectedSlot.startAt)}</Text>
           <Text variant="label" tone="muted">
             {hint}
           </Text>
-        </View>
+        </LiveRegion>
       )}
       <Button
         label={submitLabel}

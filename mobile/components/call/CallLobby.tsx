@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useAppointmentTime } from '@/components/appointment/use-appointment-time';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Text } from '@/components/ui/Text';
 import type { DeviceStatus } from '@/stores/call/call-state';
 
@@ -55,10 +56,10 @@ export function CallLobby(props: CallProps): ReactNode {
         <SelfView {...props} className="min-h-36 grow rounded-button" />
         <CallControls {...props} />
       </View>
-      <View aria-live="polite" className="flex-row flex-wrap justify-center gap-2">
+      <LiveRegion className="flex-row flex-wrap justify-center gap-2">
         <DeviceBadge name="Microphone" status={state.microphone} isOn={!state.isMuted} />
         <DeviceBadge name="Camera" status={state.camera} isOn={state.isCameraOn} />
-      </View>
+      </LiveRegion>
       <Text variant="label" tone="muted" className="text-center">
         {`${formatTimeRange(appointment)} with ${name}${hasPeerJoined(props) ? ', who has joined' : ''}.\n`}
         Seaglass does not record calls.

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useIsOnline } from '@/hooks/use-is-online';
 
@@ -49,12 +50,12 @@ export function CallStage(props: CallProps & { onHangUp(): void }): ReactNode {
             }`}
           />
         )}
-        <View aria-live="polite" className="absolute inset-x-3 bottom-3 flex-row flex-wrap gap-2">
+        <LiveRegion className="absolute inset-x-3 bottom-3 flex-row flex-wrap gap-2">
           {isPeerMuted && (
             <Badge isLarge icon="mic-off" label={`${getPeerShortName(props)} is muted`} />
           )}
           {state.isMuted && <Badge isLarge icon="mic-off" tone="warning" label="You're muted" />}
-        </View>
+        </LiveRegion>
       </View>
       <CallControls {...props} />
     </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 
@@ -35,7 +36,7 @@ export function RemoteView(props: CallProps): ReactNode {
           <Avatar name={getPeerName(props)} size={88} />
         </View>
       </View>
-      <View role="status" aria-live="polite" className="gap-1">
+      <LiveRegion role="status" className="gap-1">
         <Text variant="title" tone="onSidebar" className="text-center">
           {title}
         </Text>
@@ -44,7 +45,7 @@ export function RemoteView(props: CallProps): ReactNode {
             {message}
           </Text>
         )}
-      </View>
+      </LiveRegion>
     </ScrollView>
   );
 }

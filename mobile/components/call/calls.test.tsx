@@ -5,19 +5,20 @@ import {
 } from '@seaglass/domain/appointment';
 import {
   AppError,
+  CLINIC_CONFIG_PATH,
   HOUR_MS,
   getAppointmentPath,
   getSignalingMessagesPath,
 } from '@seaglass/domain/core';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import InCallManager from 'react-native-incall-manager';
 import { connections, mediaDevices, tracks } from 'react-native-webrtc';
 
 import { createPhoneCallProvider } from '@/adapters/call/phone-call-provider';
-import { pressControl } from '@/test-support/interactions';
+import { pressControl, setAppState } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';
 import { createTestPhone } from '@/test-support/test-phone';
 
@@ -84,11 +85,6 @@ const listLiveKinds = () =>
   tracks.filter(({ readyState }) => readyState === 'live').map(({ kind }) => kind);
 const setConnectionState = (state) => act(async () => connections[0].setConnectionState(state));
 const goBack = async () => act(async () => router.back());
-
-async function setAppState(appState) {
-  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-  await act(async () => listeners.forEach(([, listener]) => listener(appState)));
-}
 
 async function openLobby() {
   app = await renderScreen('/appointments/a1', phone);
@@ -260,6 +256,26 @@ describe('acceptance 8: audio continues', () => {
     expect(getSentPresence().isVideoOn).toBe(false);
     await setAppState('active');
     expect(getSentPresence().isVideoOn).toBe(true);
+  });
+
+  it('keeps the camera paused until the app is unlocked', async () => {
+    await connectCall();
+    await act(() => app.getStores().appLock.saveSettings({ isEnabled: true, timeoutMs: 0 }));
+    phone.biometrics.authenticate.mockResolvedValueOnce('failed');
+    await setAppState('background');
+    await setAppState('active');
+    expect(getSentPresence().isVideoOn).toBe(false);
+    await pressControl('Unlock');
+    expect(getSentPresence().isVideoOn).toBe(true);
+  });
+
+  it('asks for a renewed consent only after the call', async () => {
+    await connectCall();
+    await act(async () => phone.server.setData(CLINIC_CONFIG_PATH, { consentVersion: '2' }));
+    expect(listLiveKinds()).toContain('audio');
+    await goBack();
+    await pressControl('Leave for now');
+    expect(await screen.findByText('An update')).toBeOnTheScreen();
   });
 
   it.each([

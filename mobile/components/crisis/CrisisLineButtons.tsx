@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { usePatientApp } from '@/hooks/use-patient-app';
@@ -30,7 +31,7 @@ export function CrisisLineButtons(): ReactNode {
     <View className="gap-3">
       <Button variant="danger" icon="call" label={`Call ${phoneNumber}`} onPress={openCall} />
       {failure && (
-        <View
+        <LiveRegion
           role="alert"
           aria-live="assertive"
           className="items-center gap-1 rounded-button bg-surface-muted p-4">
@@ -40,7 +41,7 @@ export function CrisisLineButtons(): ReactNode {
           <Text variant="display" selectable>
             {failure.phoneNumber}
           </Text>
-        </View>
+        </LiveRegion>
       )}
       {textNumber !== null && (
         <Button

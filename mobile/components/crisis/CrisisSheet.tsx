@@ -1,4 +1,3 @@
-import { getOnboardingStep } from '@seaglass/domain/consent';
 import { useContext, useEffect, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -17,9 +16,7 @@ export function CrisisSheet({ trigger }: { trigger: CrisisTrigger }): ReactNode 
   const { crisis, dependencies } = usePatientApp();
   const { name, emergencyNumber } = dependencies.settings.crisisLine;
   const signedInPatient = useContext(SignedInPatientContext);
-  const isOnboarded =
-    signedInPatient !== null &&
-    getOnboardingStep(signedInPatient.patient, signedInPatient.clinicConfig) === 'complete';
+  const isOnboarded = signedInPatient?.onboardingStep === 'complete';
 
   // An open keyboard would cover the call button.
   useEffect(() => Keyboard.dismiss(), []);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
@@ -35,9 +36,11 @@ export function BreathingScreen(): ReactNode {
       <View className="grow items-center justify-center gap-7 py-4">
         <BreathingCircle phase={phase} />
         <View className="min-h-28 gap-2">
-          <Text variant="display" aria-live="polite" className="text-center">
-            {phase?.label ?? (isPaused ? 'Take your time' : 'Get comfortable')}
-          </Text>
+          <LiveRegion>
+            <Text variant="display" className="text-center">
+              {phase?.label ?? (isPaused ? 'Take your time' : 'Get comfortable')}
+            </Text>
+          </LiveRegion>
           <Text tone="muted" className="text-center">
             {phase
               ? `Breath ${completedCount + 1} of ${BREATH_COUNT}`

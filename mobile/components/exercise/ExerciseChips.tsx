@@ -10,12 +10,12 @@ export function ExerciseChips(): ReactNode {
       <Chip
         label="Breathing"
         icon="leaf-outline"
-        onPress={() => router.push('/exercises/breathing')}
+        onPress={() => router.navigate('/exercises/breathing')}
       />
       <Chip
         label="Grounding"
         icon="hand-left-outline"
-        onPress={() => router.push('/exercises/grounding')}
+        onPress={() => router.navigate('/exercises/grounding')}
       />
     </View>
   );

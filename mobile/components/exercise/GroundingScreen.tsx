@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { playSelectionHaptic, playSuccessHaptic } from '@/components/ui/haptics';
 import { IconTile } from '@/components/ui/IconTile';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
@@ -77,7 +78,7 @@ export function GroundingScreen(): ReactNode {
         </View>
       }>
       <ProgressBar label="Senses" value={stepIndex + 1} max={STEPS.length} isSegmented />
-      <View aria-live="polite" className="grow items-center justify-center gap-3 py-4">
+      <LiveRegion className="grow items-center justify-center gap-3 py-4">
         <IconTile icon={step.icon} tone={step.tone} size={168} isRound />
         <Text variant="display" headingLevel={2} className="pt-5 text-center">
           {step.prompt}
@@ -85,7 +86,7 @@ export function GroundingScreen(): ReactNode {
         <Text tone="muted" className="min-h-16 text-center">
           {step.hint}
         </Text>
-      </View>
+      </LiveRegion>
     </ExerciseFrame>
   );
 }

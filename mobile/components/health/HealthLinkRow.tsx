@@ -15,7 +15,7 @@ export function HealthLinkRow(): ReactNode {
       subtitle={hasHealthConsent ? linkedSubtitle : 'See sleep and steps beside your mood'}
       icon="fitness-outline"
       tone="info"
-      onPress={() => router.push('/health')}
+      onPress={() => router.navigate('/health')}
     />
   );
 }

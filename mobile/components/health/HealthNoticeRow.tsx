@@ -8,7 +8,7 @@ export function HealthNoticeRow(): ReactNode {
       title="Health privacy notice"
       icon="document-text-outline"
       tone="neutral"
-      onPress={() => router.push('/health-privacy')}
+      onPress={() => router.navigate('/health-privacy')}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { getOnboardingStep } from '@seaglass/domain/consent';
 import { router } from 'expo-router';
 import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
@@ -19,8 +18,7 @@ const STEP_PATHS = {
 /** Health Connect links here, so it shows no patient data and needs no sign-in. */
 export function HealthPrivacyScreen(): ReactNode {
   const { clinicName } = useApp().dependencies.settings;
-  const signedIn = use(SignedInPatientContext);
-  const step = signedIn ? getOnboardingStep(signedIn.patient, signedIn.clinicConfig) : 'signIn';
+  const step = use(SignedInPatientContext)?.onboardingStep ?? 'signIn';
 
   // Home is not a route until onboarding is complete.
   function goBack(): void {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { RowContent } from '@/components/ui/RowContent';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLocalTime } from '@/hooks/use-local-time';
@@ -20,7 +20,7 @@ export function SyncCard(): ReactNode {
   const unsyncedText = hasMetrics ? 'Nothing synced yet' : 'Choose what to share below';
   return (
     <Card>
-      <View className="flex-row items-center gap-3" aria-live="polite">
+      <LiveRegion className="flex-row items-center gap-3">
         <RowContent
           icon="fitness-outline"
           tone="info"
@@ -29,7 +29,7 @@ export function SyncCard(): ReactNode {
             lastSyncedAt === null ? unsyncedText : `Last synced: ${formatDateTime(lastSyncedAt)}`
           }
         />
-      </View>
+      </LiveRegion>
       {hasFailed && (
         <Banner tone="warning" message="The last sync didn't finish. Nothing is lost. Try again." />
       )}

@@ -11,7 +11,7 @@ import { AppState } from 'react-native';
 
 import { startPatientApp } from '@/bootstrap/patient-app';
 import { createSignInService } from '@/services/sign-in-service';
-import { pressControl } from '@/test-support/interactions';
+import { pressControl, setAppState } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';
 import { createTestPhone } from '@/test-support/test-phone';
 
@@ -41,17 +41,10 @@ async function renderWithSteps(options) {
   return app;
 }
 
-function bringToFront() {
-  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-  return act(async () => listeners.forEach(([, listener]) => listener('active')));
-}
-
 async function withdrawConsent() {
   await pressControl('Stop sharing health data');
   await pressControl('Yes, stop sharing');
 }
-
-beforeEach(() => AppState.addEventListener.mockClear());
 
 describe('linking', () => {
   it('asks for its own consent, and then starts with everything off', async () => {
@@ -98,7 +91,7 @@ describe('linking', () => {
     );
     await pressControl('Get Health Connect');
     phone.healthSource.scenario = 'granted';
-    await bringToFront();
+    await setAppState('active');
     expect(await screen.findByRole('switch', { name: 'Steps' })).toBeTruthy();
   });
 
@@ -137,7 +130,7 @@ describe('syncing', () => {
     const { phone } = await renderWithSteps();
     phone.server.setDocument.mockClear();
     phone.clock.advanceTime(DAY_MS);
-    await bringToFront();
+    await setAppState('active');
     expect(phone.server.setDocument).toHaveBeenCalledTimes(1);
   });
 
@@ -294,7 +287,7 @@ describe('withdrawing consent', () => {
     await pressControl('Sync in the background', 'switch');
     await act(async () => phone.setConsent(false));
     phone.healthSource.read.mockClear();
-    await bringToFront();
+    await setAppState('active');
     expect(phone.healthSource.read).not.toHaveBeenCalled();
     expect(phone.backgroundTask.isRegistered).toBe(false);
   });

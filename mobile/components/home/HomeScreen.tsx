@@ -1,28 +1,30 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { NextAppointmentRow } from '@/components/appointment/NextAppointmentRow';
 import { PatientScreen } from '@/components/layout/PatientScreen';
-import { NextDoseRow } from '@/components/medication/NextDoseRow';
 import { NotificationBell } from '@/components/notification/NotificationBell';
 import { PhonePushCard } from '@/components/notification/PhonePushCard';
 import { SupportCard } from '@/components/notification/SupportCard';
 import { UnsentBanner } from '@/components/outbox/UnsentBanner';
-import { QuestionnaireRow } from '@/components/questionnaire/QuestionnaireRow';
 import { TimezoneQuestion } from '@/components/reminder/TimezoneQuestion';
-import { ListGroup } from '@/components/ui/ListGroup';
 import { Logo } from '@/components/ui/Logo';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 
 import { HomeHero } from './HomeHero';
 import { HomeShortcuts } from './HomeShortcuts';
+import { UpNext } from './UpNext';
 
 function Wordmark(): ReactNode {
   return (
     <View className="shrink flex-row items-center gap-1.5">
       <Logo />
-      <Text variant="title" headingLevel={1} numberOfLines={1} className="shrink">
+      <Text
+        variant="title"
+        headingLevel={1}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        className="shrink">
         Seaglass
       </Text>
     </View>
@@ -38,12 +40,7 @@ export function HomeScreen(): ReactNode {
       <TimezoneQuestion />
       <HomeShortcuts />
       <SectionLabel>Up next</SectionLabel>
-      <ListGroup>
-        <NextDoseRow />
-        <QuestionnaireRow type="PHQ9" isPendingOnly />
-        <QuestionnaireRow type="GAD7" isPendingOnly />
-        <NextAppointmentRow />
-      </ListGroup>
+      <UpNext />
       <PhonePushCard />
     </PatientScreen>
   );

@@ -14,7 +14,7 @@ export function HomeShortcuts(): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-2.5">
       {SHORTCUTS.map(({ href, ...tile }) => (
-        <ActionTile key={href} {...tile} onPress={() => router.push(href)} />
+        <ActionTile key={href} {...tile} onPress={() => router.navigate(href)} />
       ))}
     </View>
   );

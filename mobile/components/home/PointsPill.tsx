@@ -13,7 +13,7 @@ export function PointsPill(): ReactNode {
   return (
     <Touchable
       label={label}
-      onPress={() => router.push('/rewards')}
+      onPress={() => router.navigate('/rewards')}
       className="justify-center rounded-full">
       <View className="flex-row items-center gap-1 rounded-full bg-on-hero/10 px-2.5 py-1">
         <Icon name="star" size={13} tone="star" />

@@ -10,7 +10,7 @@ export function JournalRow(): ReactNode {
       tone="violet"
       title="Vent Zone"
       subtitle="Your private journal"
-      onPress={() => router.push('/journal')}
+      onPress={() => router.navigate('/journal')}
     />
   );
 }

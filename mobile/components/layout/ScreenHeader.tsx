@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CrisisButton } from '@/components/crisis/CrisisButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useHardwareBack } from '@/components/ui/use-hardware-back';
 import { CHROME_MAX_FONT_SCALE } from '@/constants/theme';
 import { useGoBack } from './use-go-back';
 
@@ -15,7 +17,7 @@ export interface ScreenHeaderProps {
   title?: string;
   /** `large` is for a tab or a screen with no way back. */
   header?: 'large' | 'back' | 'close';
-  /** Replaces the navigation of the back or close button. */
+  /** Replaces the navigation of the back or close button, and of Android's back button. */
   onBack?: () => void;
   /** Replaces the title. */
   headerLeft?: ReactNode;
@@ -61,6 +63,7 @@ function NavigationButton({
   onBack?: () => void;
 }): ReactNode {
   const goBack = useGoBack();
+  useHardwareBack(useIsFocused() && onBack ? onBack : null);
   return (
     <IconButton
       {...NAVIGATION_BUTTONS[kind]}

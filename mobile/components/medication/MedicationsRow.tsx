@@ -27,7 +27,7 @@ export function MedicationsRow(): ReactNode {
       icon="medical-outline"
       title="Medications"
       subtitle={data ? formatSubtitle(data, localTime) : 'Your list and doses'}
-      onPress={() => router.push('/medications')}
+      onPress={() => router.navigate('/medications')}
     />
   );
 }

@@ -15,7 +15,10 @@ import { useExpertName } from '@/hooks/use-patient';
 import { MedicationWeek } from './MedicationWeek';
 import { TakenActionBanner } from './TakenActionBanner';
 
-const messageAction = { label: 'Send a message', onPress: (): void => router.push('/messages') };
+const messageAction = {
+  label: 'Send a message',
+  onPress: (): void => router.navigate('/messages'),
+};
 
 export function MedicationsScreen(): ReactNode {
   const result = useDoseData('week');
@@ -44,7 +47,7 @@ export function MedicationsScreen(): ReactNode {
                   is not a medical record.
                 </Text>
                 <View className="flex-row flex-wrap justify-center gap-x-6">
-                  <TextLink label="Reminder times" onPress={() => router.push('/reminders')} />
+                  <TextLink label="Reminder times" onPress={() => router.navigate('/reminders')} />
                   <TextLink {...messageAction} />
                 </View>
               </View>

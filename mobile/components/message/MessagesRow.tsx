@@ -16,7 +16,7 @@ export function MessagesRow(): ReactNode {
       subtitle={unreadCount > 0 ? `${unreadCount} unread` : idleSubtitle}
       icon="chatbubbles-outline"
       trailing={<CountBadge count={unreadCount} />}
-      onPress={() => router.push('/messages')}
+      onPress={() => router.navigate('/messages')}
     />
   );
 }

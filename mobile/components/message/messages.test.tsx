@@ -118,6 +118,24 @@ it('counts unread messages on Care, and marks them read only when the thread ope
   expect(markRead).toHaveBeenCalledWith({ patientId: phone.patientId, lastReceivedAt: receivedAt });
 });
 
+it('shows offline a message that arrived while the thread was closed', async () => {
+  const { phone, setOnline, restartApp } = await renderScreen('/messages');
+  await restartApp('/');
+  await act(async () => storeMessage(phone, phone.expert, 'How are you?'));
+  await setOnline(false);
+  await restartApp('/messages');
+  await layOutThread();
+  expect(screen.getByText('How are you?')).toBeOnTheScreen();
+});
+
+it('shows a message written offline before the thread has ever loaded', async () => {
+  const { setOnline, restartApp } = await renderScreen('/');
+  await setOnline(false);
+  await restartApp('/messages');
+  await sendMessage('Hello');
+  expect(screen.getByText(/Not received yet/)).toBeOnTheScreen();
+});
+
 it('loads earlier messages a page at a time', async () => {
   const phone = createTestPhone();
   for (let index = 0; index < 31; index += 1) {

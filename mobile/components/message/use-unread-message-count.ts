@@ -4,5 +4,5 @@ import { usePatientStores } from '@/hooks/use-patient';
 
 export function useUnreadMessageCount(): number {
   const { message, patientId } = usePatientStores();
-  return listUnreadMessages(useLiveData(message.thread).data?.items ?? [], patientId).length;
+  return listUnreadMessages(useLiveData(message.unreadMessages).data ?? [], patientId).length;
 }

@@ -10,7 +10,7 @@ export function MoodHistoryRow(): ReactNode {
       tone="info"
       title="Mood history"
       subtitle="Look back, edit or add a day"
-      onPress={() => router.push('/mood/history')}
+      onPress={() => router.navigate('/mood/history')}
     />
   );
 }

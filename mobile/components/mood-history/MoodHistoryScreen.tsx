@@ -10,6 +10,7 @@ import { PatientScreen } from '@/components/layout/PatientScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -52,9 +53,11 @@ export function MoodHistoryScreen(): ReactNode {
   return (
     <PatientScreen title="Mood history" footer={canAdd && addButton}>
       <View className="-mb-1 -mr-2 flex-row items-center">
-        <Text variant="title" headingLevel={2} aria-live="polite" className="flex-1">
-          {formatDate(startDate, 'month')}
-        </Text>
+        <LiveRegion className="flex-1">
+          <Text variant="title" headingLevel={2}>
+            {formatDate(startDate, 'month')}
+          </Text>
+        </LiveRegion>
         <IconButton
           icon="chevron-back"
           label="Previous month"

@@ -2,7 +2,7 @@ import { localDateSchema } from '@seaglass/domain/core';
 import { MOOD_BACKDATE_MAX_DAYS } from '@seaglass/domain/mood';
 import { addDays, listDates } from '@seaglass/domain/time';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { DataView } from '@/components/data/DataView';
 import { PatientScreen } from '@/components/layout/PatientScreen';
 import { useGoBack } from '@/components/layout/use-go-back';
@@ -16,7 +16,8 @@ import { MoodForm } from './MoodForm';
 /** `score` preselects a face, `localDate` backdates, and `entryId` edits an entry of that date. */
 export function MoodLogScreen(): ReactNode {
   const params = useLocalSearchParams<{ score?: string; localDate?: string; entryId?: string }>();
-  const { today } = useLocalTime();
+  // Fixed at mount, so that midnight does not close a form that is being filled in.
+  const [today] = useState(useLocalTime().today);
   const goBack = useGoBack();
   const firstDate = addDays(today, -MOOD_BACKDATE_MAX_DAYS);
 
@@ -44,6 +45,7 @@ export function MoodLogScreen(): ReactNode {
   }
   return (
     <MoodForm
+      key={params.localDate}
       localDate={params.localDate}
       initialScore={MOOD_LEVELS.find((level) => String(level) === params.score)}
     />
@@ -58,7 +60,7 @@ function MoodEntryEditor({
   const result = useMoodEntries(startDate, endDate);
   const goBack = useGoBack();
   const entry = result.data?.find(({ id }) => id === entryId);
-  if (entry) return <MoodForm entry={entry} />;
+  if (entry) return <MoodForm key={entry.id} entry={entry} />;
   return (
     <PatientScreen header="close" title="Mood">
       <DataView result={result} skeletonHeights={[220, 120, 120]}>

@@ -7,7 +7,7 @@ import {
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { CrisisSheet } from '@/components/crisis/CrisisSheet';
-import { pressControl, pressTwice, typeText } from '@/test-support/interactions';
+import { pressControl, pressTwice, setAppState, typeText } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';
 import { createTestPhone } from '@/test-support/test-phone';
 
@@ -108,6 +108,22 @@ describe('mood log', () => {
       expect(screen.getByText("That day can't be added")).toBeOnTheScreen();
     }
   );
+
+  it('keeps the form for the oldest allowed date open past midnight', async () => {
+    const { phone } = await renderScreen('/mood/log?score=4&localDate=2027-01-05');
+    await typeText('Note', 'Written at 23:59');
+    phone.clock.setTime('2027-01-13T00:01:00-05:00');
+    await setAppState('active');
+    await pressControl('Save mood');
+    expect(listMoods(phone)).toMatchObject([{ note: 'Written at 23:59', localDate: '2027-01-05' }]);
+  });
+
+  it("does not move a backdated note to today when a reminder opens today's form", async () => {
+    await renderScreen('/mood/log?score=4&localDate=2027-01-09');
+    await typeText('Note', 'About Saturday');
+    await act(async () => router.navigate('/mood/log'));
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+  });
 
   it('edits an entry without changing its date or time', async () => {
     const phone = createPhoneWithMoods([{ score: 2, note: 'Before', localDate: '2026-12-20' }]);
@@ -233,6 +249,13 @@ describe('questionnaires', () => {
     await restartApp('/questionnaires/PHQ9');
     await pressControl('Previous question');
     expect(screen.getByRole('radio', { name: 'Nearly every day' })).toBeChecked();
+  });
+
+  it('starts again when the unfinished answers are a week old', async () => {
+    const { phone, restartApp } = await renderQuestionnaire('PHQ9', ZERO_ANSWERS);
+    phone.clock.advanceTime(7 * DAY_MS);
+    await restartApp('/questionnaires/PHQ9');
+    expect(screen.getByText('PHQ-9 · Question 1 of 9')).toBeOnTheScreen();
   });
 
   it('acceptance 4: after a PHQ-9 today, the list shows a due date 7 days ahead', async () => {

@@ -12,7 +12,7 @@ export function NotificationBell(): ReactNode {
       icon="notifications-outline"
       label={count > 0 ? `Notifications, ${count} unread` : 'Notifications'}
       count={count}
-      onPress={() => router.push('/notifications')}
+      onPress={() => router.navigate('/notifications')}
     />
   );
 }

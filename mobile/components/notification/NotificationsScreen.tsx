@@ -15,7 +15,7 @@ export function NotificationsScreen(): ReactNode {
         store={notification}
         emptyAction={{
           label: 'Notification settings',
-          onPress: () => router.push('/settings/notifications'),
+          onPress: () => router.navigate('/settings/notifications'),
         }}
       />
     </PatientScreen>

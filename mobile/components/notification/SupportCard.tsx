@@ -28,7 +28,7 @@ export function SupportCard(): ReactNode {
   const recipient = expertName ?? 'Your care team';
   const reader = flag?.acknowledgedByName ? getShortName(flag.acknowledgedByName) : recipient;
   const messages: Record<SupportState, string> = {
-    unsent: `${recipient} has not received your answers yet. They'll be sent when you're online.`,
+    unsent: `${recipient} has not received your answers yet. They'll be sent when you're online with Seaglass open.`,
     waiting: `${recipient} has not seen your answers yet. ${AVAILABILITY_NOTE}`,
     seen: `${reader} has seen your answers. ${formatDateTime(flag?.acknowledgedAt ?? now)}.`,
   };
@@ -61,7 +61,7 @@ export function SupportCard(): ReactNode {
             variant="neutral"
             isCompact
             className="grow"
-            onPress={() => router.push('/messages')}
+            onPress={() => router.navigate('/messages')}
           />
         )}
       </View>

@@ -11,7 +11,7 @@ export function UnsentBanner(): ReactNode {
     <Banner
       tone="warning"
       message={`${failedCount === 1 ? '1 thing' : `${failedCount} things`} couldn't be sent. Nothing is lost.`}
-      action={{ label: 'Review', onPress: () => router.push('/unsent') }}
+      action={{ label: 'Review', onPress: () => router.navigate('/unsent') }}
     />
   );
 }

@@ -18,7 +18,7 @@ export function DeliveryBanner({ isReceived }: { isReceived: boolean }): ReactNo
     <Banner
       tone="warning"
       icon="cloud-offline-outline"
-      message={`${recipient} has not received your answers yet. They can be sent only while you're connected.`}
+      message={`${recipient} has not received your answers yet. They can be sent only while you're online with Seaglass open.`}
     />
   );
 }

@@ -6,6 +6,7 @@ import {
 } from '@seaglass/domain/questionnaire';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RadioCard } from '@/components/ui/RadioCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -35,7 +36,7 @@ export function QuestionnaireItem({
   return (
     <>
       <ProgressBar isSegmented label="Progress" value={itemIndex + 1} max={items.length} />
-      <View aria-live="polite" className="gap-2.5 pb-4 pt-2">
+      <LiveRegion className="gap-2.5 pb-4 pt-2">
         <SectionLabel>{`${name} · ${position}`}</SectionLabel>
         <Text tone="muted">{QUESTIONNAIRE_STEM}</Text>
         <Text
@@ -44,7 +45,7 @@ export function QuestionnaireItem({
           className="min-h-[68px]">
           {itemText}
         </Text>
-      </View>
+      </LiveRegion>
       <View role="radiogroup" aria-label={itemText} className="gap-3">
         {ANSWER_LABELS.map((label, value) => (
           <RadioCard

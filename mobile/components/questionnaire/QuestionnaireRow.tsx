@@ -5,7 +5,11 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { useExpertName } from '@/hooks/use-patient';
 import { QUESTIONNAIRE_COPY } from './questionnaire-copy';
-import { useQuestionnaireStatus } from './use-questionnaire-status';
+import {
+  isQuestionnairePending,
+  isResponseUnsent,
+  useQuestionnaireStatus,
+} from './use-questionnaire-status';
 
 interface QuestionnaireRowProps {
   type: QuestionnaireType;
@@ -20,8 +24,8 @@ export function QuestionnaireRow({
   const status = useQuestionnaireStatus(type);
   const expertName = useExpertName();
   const { title, duration, icon, tone } = QUESTIONNAIRE_COPY[type];
-  const isUnsent = status.kind === 'done' && status.response.receivedAt === null;
-  if (isPendingOnly && status.kind !== 'due' && !isUnsent) return null;
+  const isUnsent = isResponseUnsent(status);
+  if (isPendingOnly && !isQuestionnairePending(status)) return null;
 
   function getStatusText(): string {
     if (isUnsent) return `${expertName ?? 'Your clinic'} has not received this yet`;

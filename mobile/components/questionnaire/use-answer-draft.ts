@@ -1,3 +1,4 @@
+import { DAY_MS } from '@seaglass/domain/core';
 import { QUESTIONNAIRES, type QuestionnaireType } from '@seaglass/domain/questionnaire';
 import { useEffect, useRef, useState } from 'react';
 import { useApp } from '@/hooks/use-app';
@@ -5,6 +6,8 @@ import { useDraft } from '@/hooks/use-draft';
 
 /** Long enough to see the choice, and for a double tap to end before the next item appears. */
 const ADVANCE_DELAY_MS = 280;
+/** Older answers describe another two weeks than the response would. */
+const MAX_DRAFT_AGE_MS = 7 * DAY_MS;
 
 interface StoredAnswers {
   answers: number[];
@@ -28,7 +31,8 @@ export function useAnswerDraft(
   const { clock } = useApp().dependencies;
   const { storedDraft, saveDraft, discardDraft } = useDraft<StoredAnswers>(`questionnaire/${type}`);
   // A draft that is not newer than the last response belongs to an earlier week.
-  const isDraftCurrent = storedDraft !== undefined && storedDraft.savedAt > (lastSubmittedAt ?? 0);
+  const staleUntil = Math.max(lastSubmittedAt ?? 0, clock.getCurrentTime() - MAX_DRAFT_AGE_MS);
+  const isDraftCurrent = storedDraft !== undefined && storedDraft.savedAt > staleUntil;
   const [answers, setAnswers] = useState(isDraftCurrent ? storedDraft.answers : []);
   const lastIndex = QUESTIONNAIRES[type].items.length - 1;
   const [itemIndex, setItemIndex] = useState(Math.min(answers.length, lastIndex));

@@ -24,3 +24,11 @@ export function useQuestionnaireStatus(type: QuestionnaireType): QuestionnaireSt
   }
   return { kind: 'done', response, nextDueDate: getNextDueDate(response.submittedAt, timezone) };
 }
+
+export function isResponseUnsent(status: QuestionnaireStatus): boolean {
+  return status.kind === 'done' && status.response.receivedAt === null;
+}
+
+export function isQuestionnairePending(status: QuestionnaireStatus): boolean {
+  return status.kind === 'due' || isResponseUnsent(status);
+}

@@ -10,7 +10,7 @@ export function RemindersRow(): ReactNode {
       tone="warning"
       title="Reminders"
       subtitle="Doses, mood and check-ins"
-      onPress={() => router.push('/reminders')}
+      onPress={() => router.navigate('/reminders')}
     />
   );
 }

@@ -14,7 +14,7 @@ export function RewardsRow(): ReactNode {
       tone="warning"
       title="Rewards"
       subtitle={balance ? formatPoints(balance) : 'Points for looking after yourself'}
-      onPress={() => router.push('/rewards')}
+      onPress={() => router.navigate('/rewards')}
     />
   );
 }

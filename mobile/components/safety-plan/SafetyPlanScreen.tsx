@@ -39,7 +39,10 @@ export function SafetyPlanScreen(): ReactNode {
               illustration="safety"
               title="A plan for hard moments"
               message="Six short steps, in your own words. It works offline, and it's private unless you share it."
-              action={{ label: 'Make my plan', onPress: () => router.push('/safety-plan/edit') }}
+              action={{
+                label: 'Make my plan',
+                onPress: () => router.navigate('/safety-plan/edit'),
+              }}
             />
           )
         }

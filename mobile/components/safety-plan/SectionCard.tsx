@@ -51,7 +51,7 @@ export function SectionCard({ plan, sectionKey }: SectionCardProps): ReactNode {
             icon={entries.length > 0 ? 'create-outline' : 'add'}
             tone="primary"
             className="-my-1 -mr-2"
-            onPress={() => router.push(`/safety-plan/edit?section=${sectionKey}`)}
+            onPress={() => router.navigate(`/safety-plan/edit?section=${sectionKey}`)}
           />
         }
       />

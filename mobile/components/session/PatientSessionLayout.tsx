@@ -21,15 +21,18 @@ function SignedInLayout({ stores }: { stores: PatientStores }): ReactNode {
     patient: useLiveData(stores.profile.patient),
     clinicConfig: useLiveData(stores.profile.clinicConfig),
   });
+  const hasCall = useStore(stores.call.store, (state) => state.call !== null);
   if (!data?.user || !data.patient || !data.clinicConfig) {
     return <StartupScreen hasFailed={Boolean(error ?? data)} onRetry={refresh} />;
   }
   const { user, patient, clinicConfig } = data;
+  // The consent screen replaces every route, so a renewal waits for the end of a call.
+  const onboardingStep = hasCall ? 'complete' : getOnboardingStep(patient, clinicConfig);
   return (
     <AccountContext value={{ user, session: stores.session, account: stores.account }}>
-      <SignedInPatientContext value={{ stores, patient, clinicConfig }}>
+      <SignedInPatientContext value={{ stores, patient, clinicConfig, onboardingStep }}>
         <CrisisSheetProvider>
-          <GuardedStack step={getOnboardingStep(patient, clinicConfig)} />
+          <GuardedStack step={onboardingStep} />
         </CrisisSheetProvider>
       </SignedInPatientContext>
     </AccountContext>

@@ -1,6 +1,7 @@
 import { AppError, CLINIC_CONFIG_PATH, getPatientCollectionPath } from '@seaglass/domain/core';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { pressControl } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';
 import { createTestPhone } from '@/test-support/test-phone';
 
@@ -15,11 +16,6 @@ const moodEntry = {
 
 function listMoodEntries(phone, patientId = phone.patientId) {
   return phone.server.listData(getPatientCollectionPath(patientId, 'moodEntries'));
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 describe('route guards', () => {
@@ -57,14 +53,14 @@ describe('session', () => {
     const { setOnline, getStores } = await renderScreen('/you');
     await setOnline(false);
     await act(() => getStores().mood.saveEntry(moodEntry));
-    await pressButton('Sign out');
+    await pressControl('Sign out');
     expect(screen.getByText(/1 thing you saved hasn't been sent/)).toBeOnTheScreen();
   });
 
   it('returns to sign-in after signing out', async () => {
     await renderScreen('/you');
-    await pressButton('Sign out');
-    await pressButton('Yes, sign out');
+    await pressControl('Sign out');
+    await pressControl('Yes, sign out');
     expect(await screen.findByLabelText(/^Email/)).toBeOnTheScreen();
   });
 });
@@ -86,7 +82,7 @@ describe("the Couldn't be sent list", () => {
 
   it('sends a refused write on Retry', async () => {
     const { phone } = await renderRefusedMood();
-    await pressButton('Retry');
+    await pressControl('Retry');
     await waitFor(() => expect(listMoodEntries(phone)).toHaveLength(1));
   });
 });

@@ -56,7 +56,7 @@ export function AccessLogScreen(): ReactNode {
               message="When clinic staff open or change your record, you'll see it here."
               action={{
                 label: 'Who can see what',
-                onPress: () => router.push('/settings/consent'),
+                onPress: () => router.navigate('/settings/consent'),
               }}
             />
           ) : (

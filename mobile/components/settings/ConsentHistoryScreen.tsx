@@ -54,7 +54,7 @@ export function ConsentHistoryScreen(): ReactNode {
                   key={record.id}
                   title="Sharing health data"
                   consent={record}
-                  onPress={() => router.push('/health')}
+                  onPress={() => router.navigate('/health')}
                 />
               ) : (
                 <ConsentRow

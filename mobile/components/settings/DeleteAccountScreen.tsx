@@ -31,7 +31,7 @@ export function DeleteAccountScreen(): ReactNode {
         label="Export my data first"
         icon="download-outline"
         variant="secondary"
-        onPress={() => router.push('/settings/export')}
+        onPress={() => router.navigate('/settings/export')}
       />
       <Button
         label="Delete my account"

@@ -10,7 +10,7 @@ export function SettingsRow(): ReactNode {
       tone="neutral"
       title="Settings"
       subtitle="Reminders, app lock and your data"
-      onPress={() => router.push('/settings')}
+      onPress={() => router.navigate('/settings')}
     />
   );
 }

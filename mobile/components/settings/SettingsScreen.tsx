@@ -13,7 +13,7 @@ import { SignOutRow } from '@/components/you/SignOutRow';
 import { useSignedInPatient } from '@/hooks/use-patient';
 
 function PageRow({ page, ...content }: { page: string } & RowContentProps): ReactNode {
-  return <ListRow {...content} onPress={() => router.push(`/settings/${page}`)} />;
+  return <ListRow {...content} onPress={() => router.navigate(`/settings/${page}`)} />;
 }
 
 export function SettingsScreen(): ReactNode {

@@ -9,20 +9,16 @@ import { listExportRecordsContract } from '@seaglass/domain/export';
 import { markMessagesReadContract } from '@seaglass/domain/message';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AppState } from 'react-native';
 
-import { pressControl, typeText } from '@/test-support/interactions';
+import { pressControl, typeText, setAppState } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';
 import { createTestPhone } from '@/test-support/test-phone';
 
 import { buildJournalEntry } from '../../../dev/builders/journal-entries';
 import { buildMessage } from '../../../dev/builders/messages';
 
-const appStateListeners = new Set();
 let phone;
 
-const setAppState = (status) =>
-  act(async () => [...appStateListeners].forEach((listener) => listener(status)));
 const queryLockScreen = () => screen.queryByText('Seaglass is locked');
 const listStoredKeys = async () => (await phone.asyncStorage.getAllKeys()).join();
 
@@ -53,10 +49,6 @@ async function unlockApp(result = 'succeeded') {
 
 beforeEach(() => {
   phone = createTestPhone();
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
 });
 
 describe('app lock', () => {

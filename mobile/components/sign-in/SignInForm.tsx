@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useHardwareBack } from '@/components/ui/use-hardware-back';
 import { CodeStep } from './CodeStep';
 import { EmailStep, type CodeRequest } from './EmailStep';
 
@@ -13,6 +14,8 @@ interface SignInFormProps {
 export function SignInForm({ onRequestCode, onVerifyCode, notice }: SignInFormProps): ReactNode {
   const [request, setRequest] = useState<CodeRequest>({ email: '', inviteCode: null });
   const [isCodeSent, setIsCodeSent] = useState(false);
+  const showEmailStep = (): void => setIsCodeSent(false);
+  useHardwareBack(isCodeSent ? showEmailStep : null);
 
   async function requestCode(nextRequest: CodeRequest): Promise<void> {
     await onRequestCode(nextRequest);
@@ -27,7 +30,7 @@ export function SignInForm({ onRequestCode, onVerifyCode, notice }: SignInFormPr
       email={request.email}
       onSubmit={(code) => onVerifyCode(request.email, code)}
       onResend={() => onRequestCode(request)}
-      onChangeEmail={() => setIsCodeSent(false)}
+      onChangeEmail={showEmailStep}
     />
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { TONE_STYLES } from '@/constants/tones';
 import { joinClassNames } from './class-names';
 import { Icon, type IconName } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './use-announcement';
@@ -47,10 +48,10 @@ export function Banner({
         'flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 rounded-button px-4 py-3',
         backgroundClassName
       )}>
-      <View
+      <LiveRegion
         accessible
         role={isAlert ? 'alert' : 'status'}
-        aria-live="polite"
+
         className="shrink grow basis-52 flex-row items-center gap-3">
         <Icon name={icon} tone={foreground} />
         <View className="flex-1 gap-0.5">
@@ -63,7 +64,7 @@ export function Banner({
             {message}
           </Text>
         </View>
-      </View>
+      </LiveRegion>
       {action && (
         <Touchable
           {...action}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { useAnnouncement } from './use-announcement';
 
@@ -13,17 +13,17 @@ export function FieldError({ message, id }: FieldErrorProps): ReactNode {
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <View className="flex-row gap-1.5">
+    <LiveRegion className="flex-row gap-1.5">
       <Icon name="alert-circle" size={18} tone="danger" />
       <Text
         id={id}
         role="alert"
-        aria-live="polite"
+
         variant="label"
         tone="danger"
         className="flex-1">
         {message}
       </Text>
-    </View>
+    </LiveRegion>
   );
 }

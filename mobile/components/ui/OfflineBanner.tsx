@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { CHROME_MAX_FONT_SCALE } from '@/constants/theme';
 import { Icon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 
 const DEFAULT_MESSAGE = "You're offline. What you add is saved and sent later.";
 
 export function OfflineBanner({ message = DEFAULT_MESSAGE }: { message?: string }): ReactNode {
   return (
-    <View
+    <LiveRegion
       role="status"
-      aria-live="polite"
+
       className="flex-row items-center gap-2 bg-warning-tint px-5 py-2.5">
       <Icon name="cloud-offline-outline" size={18} tone="warning" />
       <Text
@@ -20,6 +20,6 @@ export function OfflineBanner({ message = DEFAULT_MESSAGE }: { message?: string 
         className="flex-1">
         {message}
       </Text>
-    </View>
+    </LiveRegion>
   );
 }

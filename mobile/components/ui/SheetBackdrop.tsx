@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetKeyboardView } from './SheetKeyboardView';
 import { useTransitionValue } from './use-transition-value';
 
 const SLIDE_DISTANCE = 48;
@@ -26,7 +27,7 @@ export function SheetBackdrop({ isCentered, onClose, children }: SheetBackdropPr
           onResponderRelease={onClose}
         />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <SheetKeyboardView behavior="padding" style={styles.container}>
         <Animated.View
           style={[
             styles.container,
@@ -35,7 +36,7 @@ export function SheetBackdrop({ isCentered, onClose, children }: SheetBackdropPr
           ]}>
           {children}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </SheetKeyboardView>
     </View>
   );
 }

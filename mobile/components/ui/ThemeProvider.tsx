@@ -8,6 +8,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ReducedMotionContext, useSystemReducedMotion } from './use-reduced-motion';
 
 const FONT_SOURCES = {
   Nunito_400Regular,
@@ -21,6 +22,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const isMotionReduced = useSystemReducedMotion();
   // After a font error the app renders in the system font, so that crisis help stays reachable.
   const isReady = areFontsLoaded || fontError !== null;
 
@@ -31,7 +33,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <View className="flex-1 bg-background">
       <StatusBar style="auto" />
-      {isReady && children}
+      <ReducedMotionContext value={isMotionReduced}>{isReady && children}</ReducedMotionContext>
     </View>
   );
 }

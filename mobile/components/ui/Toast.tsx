@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LabeledAction } from './Banner';
 import { Icon } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './use-announcement';
@@ -46,12 +47,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={setToast}>
       {children}
-      <View
-        aria-live="polite"
+      <LiveRegion
         className="absolute inset-x-5 items-center"
         style={[styles.passThrough, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
         {toast && <ToastCard {...toast} onDismiss={() => setToast(null)} />}
-      </View>
+      </LiveRegion>
     </ToastContext>
   );
 }

@@ -1,7 +1,10 @@
-import { useEffect, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-export function useReducedMotion(): boolean {
+export const ReducedMotionContext = createContext(false);
+
+/** The system answers asynchronously, so the root asks once, before anything animates on mount. */
+export function useSystemReducedMotion(): boolean {
   const [isReduced, setIsReduced] = useState(false);
 
   useEffect(() => {
@@ -13,4 +16,8 @@ export function useReducedMotion(): boolean {
   }, []);
 
   return isReduced;
+}
+
+export function useReducedMotion(): boolean {
+  return use(ReducedMotionContext);
 }

@@ -27,7 +27,7 @@ export function YouScreen(): ReactNode {
           subtitle={[pronouns, formatTimezone(timezone)].filter(Boolean).join(' · ')}
           accessibilityLabel={`${displayName}, edit profile`}
           leading={<Avatar name={displayName} size={56} />}
-          onPress={() => router.push('/settings/profile')}
+          onPress={() => router.navigate('/settings/profile')}
         />
       </ListGroup>
       <SectionLabel>For you</SectionLabel>
