@@ -137,7 +137,7 @@ test('expert appointments and availability', async ({ backend, portalPage: page 
   await press(page, /^Decline:/);
   await press(page, 'Decline request');
   await captureWithText(page, 'Enter a reason.', 'appointment-queue-decline');
-  await press(page, 'Go back');
+  await press(page, 'Close');
   await press(page, 'Book a visit');
   await press(page, /^Patient/);
   await page.getByRole('dialog').getByText(LONG_NAME).click();

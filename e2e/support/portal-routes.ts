@@ -1,12 +1,12 @@
 import { type Page, expect } from '@playwright/test';
 import { DAY_MS, getPatientDocumentPath } from '@seaglass/domain/core';
 import { buildHealthSample } from '@seaglass/domain/health';
+import { createMessage } from '@seaglass/domain/message';
 import { getLocalDate } from '@seaglass/domain/time';
 import type { User } from '@seaglass/domain/user';
 
 import { buildAppointment, storeAppointment } from '../../dev/builders/appointments';
 import { buildMedication } from '../../dev/builders/medications';
-import { buildMessage } from '../../dev/builders/messages';
 import type { E2eBackend } from './backend';
 import { navigateTo } from './pages';
 import { storeMoodEntry, submitPhq9 } from './patient-activity';
@@ -47,7 +47,11 @@ function defineRedirect(file: string, path: string, title: string): PortalRoute 
 }
 
 function defineNotFound(file: string, path: string): PortalRoute {
-  return defineRoute(file, 'Page not found', { name: `not found ${path}`, path, isStatic: true });
+  return defineRoute(file, 'Page not found', {
+    name: `not-found${path.replaceAll('/', '-')}`,
+    path,
+    isStatic: true,
+  });
 }
 
 export const PORTAL_ROUTES: Record<'expert' | 'admin', PortalRoute[]> = {
@@ -112,12 +116,24 @@ export async function addPortalClinic(backend: E2eBackend): Promise<PortalClinic
   const [expert, admin] = await Promise.all([backend.addExpert(), backend.addAdmin()]);
   const patient = await backend.addPatient({ expert, patient: { hasHealthConsent: true } });
   const { id: patientId, timezone } = patient;
+  const localDate = getLocalDate(now, timezone);
   const appointment = buildAppointment({ patient, expert, startAt: now });
   const request = buildAppointment({ patient, expert, startAt: now + DAY_MS, status: 'requested' });
-  const medication = buildMedication({ patientId, assignedBy: expert.id });
-  const message = buildMessage(patientId, patient, 'Can we talk about my sleep?', now);
+  const medication = buildMedication({
+    patientId,
+    assignedBy: expert.id,
+    assignedAt: now - DAY_MS,
+    startDate: localDate,
+  });
+  const message = createMessage({
+    id: 'first',
+    patientId,
+    senderId: patientId,
+    body: 'Can we talk about my sleep?',
+    createdAt: now,
+  });
   const sample = buildHealthSample(
-    { patientId, metric: 'steps', localDate: getLocalDate(now, timezone), value: 6200 },
+    { patientId, metric: 'steps', localDate, value: 6200 },
     timezone
   );
 

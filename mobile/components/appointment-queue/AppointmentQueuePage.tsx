@@ -3,11 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { LIST_OPTIONS, type ListName } from '@/components/appointment/appointment-copy';
+import { LiveDataView } from '@/components/portal/LiveDataView';
 import { PortalPage } from '@/components/portal/PortalPage';
 import { Button } from '@/components/ui/Button';
 import { Tabs } from '@/components/ui/Tabs';
 import { Text } from '@/components/ui/Text';
-import { useLiveData } from '@/hooks/use-live-data';
+import { combineResults, useLiveData } from '@/hooks/use-live-data';
 import { useLocalTime } from '@/hooks/use-local-time';
 import { usePortalStore } from '@/hooks/use-portal';
 import { createAppointmentStore } from '@/stores/appointment-store';
@@ -16,6 +17,12 @@ import { BookVisitButton } from './BookVisitButton';
 import { QueueTable } from './QueueTable';
 import { ReasonDialog, type ReasonRequest } from './ReasonDialog';
 import { useAgenda, useOtherConfirmedAppointments, useRequests } from './use-expert-appointments';
+
+const QUEUES = [
+  { key: 'agenda', label: 'Today', emptyMessage: 'No visits today' },
+  { key: 'requests', label: 'Requests to confirm', emptyMessage: 'No requests are waiting' },
+  { key: 'later', label: 'Coming up', emptyMessage: 'No later visits are booked' },
+] as const;
 
 export function AppointmentQueuePage(): ReactNode {
   const { today, timezone } = useLocalTime();
@@ -38,42 +45,37 @@ function UpcomingQueues({
 }: {
   onAskReason: (request: ReasonRequest) => void;
 }): ReactNode {
-  const queues = [
-    { label: 'Today', result: useAgenda(), emptyMessage: 'No visits today' },
-    {
-      label: 'Requests to confirm',
-      result: useRequests(),
-      emptyMessage: 'No requests are waiting',
-    },
-    {
-      label: 'Coming up',
-      result: useOtherConfirmedAppointments(),
-      emptyMessage: 'No later visits are booked',
-    },
-  ];
-  return queues.map((queue) => (
-    <View key={queue.label} className="gap-2">
-      <Text variant="heading" headingLevel={2}>
-        {queue.label}
-      </Text>
-      <QueueTable {...queue} onAskReason={onAskReason} />
-    </View>
-  ));
+  const result = combineResults({
+    agenda: useAgenda(),
+    requests: useRequests(),
+    later: useOtherConfirmedAppointments(),
+  });
+  return (
+    <LiveDataView result={result} skeletonHeights={[150, 150, 150]}>
+      {(queues) =>
+        QUEUES.map(({ key, ...texts }) => (
+          <View key={key} className="gap-2">
+            <Text variant="heading" headingLevel={2}>
+              {texts.label}
+            </Text>
+            <QueueTable {...texts} appointments={queues[key]} onAskReason={onAskReason} />
+          </View>
+        ))
+      }
+    </LiveDataView>
+  );
 }
 
 function PastQueue(): ReactNode {
   const { past } = usePortalStore(createAppointmentStore);
-  const result = useLiveData(past);
   return (
-    <>
-      <QueueTable
-        label="Past visits"
-        result={{ ...result, data: result.data?.items }}
-        emptyMessage="No past visits yet"
-      />
-      {result.data?.hasMore && (
-        <Button label="Load earlier visits" variant="text" onPress={past.loadMore} />
+    <LiveDataView result={useLiveData(past)}>
+      {({ items, hasMore }) => (
+        <>
+          <QueueTable label="Past visits" appointments={items} emptyMessage="No past visits yet" />
+          {hasMore && <Button label="Load earlier visits" variant="text" onPress={past.loadMore} />}
+        </>
       )}
-    </>
+    </LiveDataView>
   );
 }

@@ -9,14 +9,13 @@ import { PersonCell } from '@/components/portal/PersonCell';
 import { Badge } from '@/components/ui/Badge';
 import { RowContent } from '@/components/ui/RowContent';
 import { Text } from '@/components/ui/Text';
-import type { LiveResult } from '@/hooks/use-live-data';
 
 import { QueueActions } from './QueueActions';
 import type { ReasonRequest } from './ReasonDialog';
 
 interface QueueTableProps {
   label: string;
-  result: LiveResult<Appointment[]>;
+  appointments: Appointment[];
   emptyMessage: string;
   /** Absent for past appointments, which show the expert's reason in place of the actions. */
   onAskReason?: (request: ReasonRequest) => void;
@@ -24,7 +23,7 @@ interface QueueTableProps {
 
 export function QueueTable({
   label,
-  result,
+  appointments,
   emptyMessage,
   onAskReason,
 }: QueueTableProps): ReactNode {
@@ -68,16 +67,13 @@ export function QueueTable({
         onAskReason ? <QueueActions appointment={row} onAskReason={onAskReason} /> : row.note,
     },
   ];
-  // The frame's banner covers an outage. Any other error has ended this listener alone.
-  const hasFailed = result.error && (!result.data || result.error.reason !== 'unavailable');
   return (
     <DataTable
       label={label}
       columns={columns}
-      rows={result.data ?? null}
+      rows={appointments}
       getRowKey={(row) => row.id}
       getRowHref={(row) => `/expert/patients/${row.patientId}`}
-      error={hasFailed ? { onRetry: result.refresh } : null}
       emptyState={
         <View className="flex-row items-center gap-3">
           <RowContent icon="calendar-clear-outline" tone="neutral" title={emptyMessage} />

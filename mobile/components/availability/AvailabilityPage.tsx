@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { DataView } from '@/components/data/DataView';
+import { LiveDataView } from '@/components/portal/LiveDataView';
 import { PortalPage } from '@/components/portal/PortalPage';
 import { usePortalLayout } from '@/components/portal/use-portal-layout';
 import { Banner } from '@/components/ui/Banner';
@@ -54,12 +54,14 @@ export function AvailabilityPage(): ReactNode {
       title="Availability"
       subtitle={`Times in ${formatTimezone(timezone)}. Patients can book ${BOOKING_DAY_COUNT / 7} weeks ahead.`}
       actions={
-        <SaveAvailabilityActions
-          hasChanges={draft !== null}
-          closedBookings={closedBookings}
-          save={save}
-          onDiscard={store.discardDraft}
-        />
+        result.data && (
+          <SaveAvailabilityActions
+            hasChanges={draft !== null}
+            closedBookings={closedBookings}
+            save={save}
+            onDiscard={store.discardDraft}
+          />
+        )
       }>
       {draft && save.errorMessage && (
         <Banner tone="danger" title="Not saved" message={save.errorMessage} />
@@ -67,7 +69,7 @@ export function AvailabilityPage(): ReactNode {
       {result.data?.saved === null && (
         <Banner message="Your patients can't book yet. Open your weekly hours below, then save." />
       )}
-      <DataView result={result} skeletonHeights={[640]}>
+      <LiveDataView result={result} skeletonHeights={[640]}>
         {() => (
           <View className={isWide ? 'flex-row items-start gap-4' : 'gap-4'}>
             <View className={isWide ? 'flex-1' : undefined}>
@@ -85,7 +87,7 @@ export function AvailabilityPage(): ReactNode {
             </View>
           </View>
         )}
-      </DataView>
+      </LiveDataView>
     </PortalPage>
   );
 }

@@ -42,7 +42,7 @@ export function getBlockAt(timestamp: number, timezone: string): Block {
   };
 }
 
-export function getBlockKey({ localDate, localTime }: Block): string {
+function getBlockKey({ localDate, localTime }: Block): string {
   return `${localDate} ${localTime}`;
 }
 

@@ -21,7 +21,7 @@ export function StaffNotificationsPage({ getPatientName }: StaffNotificationsPag
   const store = usePortalStore(createNotificationStore);
   return (
     <PortalPage title="Notifications" subtitle="Everything that was sent to you, newest first.">
-      <View className="max-w-3xl grow gap-3">
+      <View className="grow gap-3">
         <PushOptInCard push={store.push} copy={BROWSER_PUSH_COPY} />
         <NotificationList
           store={store}

@@ -1,9 +1,9 @@
 import { createPatientRow, type PatientSummary } from '@seaglass/domain/summary';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { DataView } from '@/components/data/DataView';
 import { renderAttentionBadges } from '@/components/patient-list/attention-badges';
 import { MoodBars } from '@/components/patient-list/MoodBars';
+import { LiveDataView } from '@/components/portal/LiveDataView';
 import { PersonCell } from '@/components/portal/PersonCell';
 import { SharedSafetyPlanButton } from '@/components/safety-plan/SharedSafetyPlanButton';
 import { Card } from '@/components/ui/Card';
@@ -43,9 +43,9 @@ function SummaryCards(props: RecordProps): ReactNode {
 function OpenSummary({ summary }: { summary: PatientSummary }): ReactNode {
   const record = usePatientRecord(summary.patientId);
   return (
-    <DataView result={useLiveData(record.patient)} skeletonHeights={[160, 260]}>
+    <LiveDataView result={useLiveData(record.patient)} skeletonHeights={[160, 260]}>
       {(patient) => patient && <SummaryCards patient={patient} summary={summary} record={record} />}
-    </DataView>
+    </LiveDataView>
   );
 }
 

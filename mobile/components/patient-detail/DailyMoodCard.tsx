@@ -3,8 +3,8 @@ import type { Patient } from '@seaglass/domain/patient';
 import { addDays } from '@seaglass/domain/time';
 import { useState, type ReactNode } from 'react';
 import { MoodChart } from '@/components/charts/MoodChart';
-import { DataView } from '@/components/data/DataView';
 import { useMedicationMarkers } from '@/components/medication/portal/use-patient-medications';
+import { LiveDataView } from '@/components/portal/LiveDataView';
 import { PERIOD_OPTIONS } from '@/components/trends/period-options';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -33,7 +33,7 @@ export function DailyMoodCard({ patient, recentDays }: DailyMoodCardProps): Reac
           onChange={setDayCount}
         />
       }>
-      <DataView result={recentDays} skeletonHeights={[200]}>
+      <LiveDataView result={recentDays} skeletonHeights={[200]}>
         {(days) =>
           days.some((day) => day.localDate >= startDate) ? (
             <MoodChart days={days} startDate={startDate} endDate={today} markers={markers} />
@@ -43,7 +43,7 @@ export function DailyMoodCard({ patient, recentDays }: DailyMoodCardProps): Reac
             </Text>
           )
         }
-      </DataView>
+      </LiveDataView>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { DataView } from '@/components/data/DataView';
+import { LiveDataView } from '@/components/portal/LiveDataView';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { useLiveData } from '@/hooks/use-live-data';
@@ -17,7 +17,7 @@ export function HistoryList<Item>({
   emptyState,
 }: HistoryListProps<Item>): ReactNode {
   return (
-    <DataView result={useLiveData(history)}>
+    <LiveDataView result={useLiveData(history)}>
       {({ items, hasMore }) => (
         <>
           {items.length === 0 ? emptyState : <ListGroup>{renderRows(items)}</ListGroup>}
@@ -32,6 +32,6 @@ export function HistoryList<Item>({
           )}
         </>
       )}
-    </DataView>
+    </LiveDataView>
   );
 }

@@ -4,8 +4,8 @@ import { formatTimezone, moment } from '@seaglass/domain/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { BookVisitButton } from '@/components/appointment-queue/BookVisitButton';
-import { DataView } from '@/components/data/DataView';
 import { AssignMedicationButton } from '@/components/medication/portal/AssignMedicationButton';
+import { LiveDataView } from '@/components/portal/LiveDataView';
 import { PortalPage } from '@/components/portal/PortalPage';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -48,7 +48,7 @@ export function PatientRecordPage({ summary }: { summary: PatientSummary }): Rea
       subtitle={result.data ? describePatient(result.data, patientTime) : ' '}
       leading={<Avatar name={summary.displayName} size={56} />}
       actions={result.data && <RecordActions patient={result.data} />}>
-      <DataView result={result} skeletonHeights={[48, 290, 320]}>
+      <LiveDataView result={result} skeletonHeights={[48, 290, 320]}>
         {(patient) =>
           patient && (
             <>
@@ -57,7 +57,7 @@ export function PatientRecordPage({ summary }: { summary: PatientSummary }): Rea
             </>
           )
         }
-      </DataView>
+      </LiveDataView>
     </PortalPage>
   );
 }

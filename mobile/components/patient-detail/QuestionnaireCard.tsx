@@ -6,7 +6,7 @@ import {
 import type { PatientSummary } from '@seaglass/domain/summary';
 import type { ReactNode } from 'react';
 import { QuestionnaireChart } from '@/components/charts/QuestionnaireChart';
-import { DataView } from '@/components/data/DataView';
+import { LiveDataView } from '@/components/portal/LiveDataView';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
@@ -48,7 +48,7 @@ export function QuestionnaireCard({
           onChange={onTypeChange}
         />
       }>
-      <DataView result={responses} skeletonHeights={[238]}>
+      <LiveDataView result={responses} skeletonHeights={[238]}>
         {({ items }) =>
           items.length > 0 ? (
             <QuestionnaireChart
@@ -63,7 +63,7 @@ export function QuestionnaireCard({
             </Text>
           )
         }
-      </DataView>
+      </LiveDataView>
     </Card>
   );
 }

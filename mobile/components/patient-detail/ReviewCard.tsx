@@ -9,8 +9,8 @@ import {
 } from '@seaglass/domain/summary';
 import { formatDate } from '@seaglass/domain/time';
 import type { ReactNode } from 'react';
-import { DataView } from '@/components/data/DataView';
 import { SleepReviewFact } from '@/components/health/portal/SleepReviewFact';
+import { LiveDataView } from '@/components/portal/LiveDataView';
 import { Card } from '@/components/ui/Card';
 import { combineResults, useLiveData, type LiveResult } from '@/hooks/use-live-data';
 import { useCurrentTime } from '@/hooks/use-current-time';
@@ -35,7 +35,7 @@ export function ReviewCard({ patient, summary, record, recentDays }: ReviewCardP
     : `The last ${DEFAULT_REVIEW_DAY_COUNT} days`;
   return (
     <Card title={title}>
-      <DataView result={result} skeletonHeights={[44, 44, 44]}>
+      <LiveDataView result={result} skeletonHeights={[44, 44, 44]}>
         {(data) => (
           <>
             {QUESTIONNAIRE_TYPES.map((type) => (
@@ -49,7 +49,7 @@ export function ReviewCard({ patient, summary, record, recentDays }: ReviewCardP
             {patient.hasHealthConsent && <SleepReviewFact patientId={patient.id} period={period} />}
           </>
         )}
-      </DataView>
+      </LiveDataView>
     </Card>
   );
 }

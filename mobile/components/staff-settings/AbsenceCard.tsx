@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { FormPortalDateField } from '@/components/portal/FormPortalDateField';
 import { usePortalForm } from '@/components/portal/use-portal-form';
+import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -30,7 +31,7 @@ export function AbsenceCard(): ReactNode {
     defaultValues: absence ?? EMPTY_DATES,
   });
   const draft = { key: 'absence', description: 'Your absence dates' };
-  const { submit, isSubmitting, formError } = usePortalForm(form, draft, async (dates) => {
+  const { submit, isSubmitting, isDirty, formError } = usePortalForm(form, draft, async (dates) => {
     await saveAbsence(dates);
     showToast({ message: 'Absence saved' });
   });
@@ -42,7 +43,7 @@ export function AbsenceCard(): ReactNode {
   const errorMessage = formError ?? removal.errorMessage;
 
   return (
-    <Card title="Absence">
+    <Card title="Absence" accessory={isDirty && <Badge label="Not saved yet" tone="warning" />}>
       {absence ? (
         <AbsenceStatus absence={absence} />
       ) : (

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { PersonCell } from '@/components/portal/PersonCell';
 import { usePortalForm } from '@/components/portal/use-portal-form';
 import { listTimezoneOptions } from '@/components/profile/timezone-options';
+import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -23,12 +24,16 @@ export function StaffProfileCard(): ReactNode {
     defaultValues: { displayName: user.displayName, timezone: user.timezone },
   });
   const draft = { key: 'profile', description: 'Changes to your profile' };
-  const { submit, isSubmitting, formError } = usePortalForm(form, draft, async (profile) => {
-    await account.saveProfile(profile);
-    showToast({ message: 'Profile saved' });
-  });
+  const { submit, isSubmitting, isDirty, formError } = usePortalForm(
+    form,
+    draft,
+    async (profile) => {
+      await account.saveProfile(profile);
+      showToast({ message: 'Profile saved' });
+    }
+  );
   return (
-    <Card title="Profile">
+    <Card title="Profile" accessory={isDirty && <Badge label="Not saved yet" tone="warning" />}>
       <PersonCell
         name={user.displayName}
         detail={user.licenceNumber ? `${user.email} · licence ${user.licenceNumber}` : user.email}

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { formatCount } from '@/components/data/format-count';
+import { Banner } from '@/components/ui/Banner';
 import { Select } from '@/components/ui/Select';
-import { useAdmin, useAdminData } from '@/hooks/use-admin';
+import { useAdmin, useAdminData, useStaff } from '@/hooks/use-admin';
 import { ActionDialog } from '../shared/ActionDialog';
 import { useExpertOptions } from '../shared/use-expert-options';
 import { AssignmentPreview } from './AssignmentPreview';
@@ -21,6 +22,7 @@ export function AssignExpertDialog({
   onClose,
 }: AssignExpertDialogProps): ReactNode {
   const admin = useAdmin();
+  const staff = useStaff();
   const options = useExpertOptions();
   const [expertId, setExpertId] = useState('');
   const request = { patientIds: expertId ? patientIds : [], expertId };
@@ -43,6 +45,13 @@ export function AssignExpertDialog({
       isConfirmDisabled={!expertId || !preview.data}
       perform={assignPatients}
       onClose={onClose}>
+      {staff.error && (
+        <Banner
+          tone="danger"
+          message="The list of experts could not be loaded."
+          action={{ label: 'Retry', onPress: staff.refresh }}
+        />
+      )}
       <Select label="Expert" options={options} value={expertId} onChange={setExpertId} />
       {expertId ? <AssignmentPreview result={preview} /> : null}
     </ActionDialog>

@@ -2,7 +2,7 @@ import type { Patient } from '@seaglass/domain/patient';
 import { addDays } from '@seaglass/domain/time';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { DataView } from '@/components/data/DataView';
+import { LiveDataView } from '@/components/portal/LiveDataView';
 import { usePortalLayout } from '@/components/portal/use-portal-layout';
 import { PERIOD_OPTIONS } from '@/components/trends/period-options';
 import { Card } from '@/components/ui/Card';
@@ -24,9 +24,14 @@ function SharedHealthCharts({ patient }: { patient: Patient }): ReactNode {
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-3">
-        <Text variant="label" tone="muted" className="shrink">
-          From the patient&apos;s own phone or watch, not a medical device. A gap means no data.
-        </Text>
+        <View className="shrink">
+          <Text variant="heading" headingLevel={2}>
+            Shared health data
+          </Text>
+          <Text variant="label" weight="normal" tone="muted">
+            From the patient&apos;s own phone or watch, not a medical device. A gap means no data.
+          </Text>
+        </View>
         <SegmentedControl
           label="Health range"
           options={PERIOD_OPTIONS}
@@ -34,7 +39,7 @@ function SharedHealthCharts({ patient }: { patient: Patient }): ReactNode {
           onChange={setDayCount}
         />
       </View>
-      <DataView result={result} skeletonHeights={[220, 220]}>
+      <LiveDataView result={result} skeletonHeights={[220, 220]}>
         {(samples) =>
           samples.length === 0 ? (
             <Card>
@@ -55,7 +60,7 @@ function SharedHealthCharts({ patient }: { patient: Patient }): ReactNode {
             </View>
           )
         }
-      </DataView>
+      </LiveDataView>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { isMedicationCurrent } from '@seaglass/domain/medication';
 import type { Patient } from '@seaglass/domain/patient';
 import type { ReactNode } from 'react';
 
-import { DataView } from '@/components/data/DataView';
+import { LiveDataView } from '@/components/portal/LiveDataView';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
@@ -31,7 +31,7 @@ export function DoseCalendarCard({ patient, onOpenMedications }: DoseCalendarCar
 
   return (
     <AdherenceCard data={result.data} today={today} className="grow">
-      <DataView result={result} skeletonHeights={[190, 56]}>
+      <LiveDataView result={result} skeletonHeights={[190, 56]}>
         {({ medications, dates, doses }) => {
           const currentMedications = medications.filter((item) => isMedicationCurrent(item, today));
           return (
@@ -53,7 +53,7 @@ export function DoseCalendarCard({ patient, onOpenMedications }: DoseCalendarCar
             </>
           );
         }}
-      </DataView>
+      </LiveDataView>
     </AdherenceCard>
   );
 }

@@ -3,7 +3,7 @@ import type { Patient } from '@seaglass/domain/patient';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { DataView } from '@/components/data/DataView';
+import { LiveDataView } from '@/components/portal/LiveDataView';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
@@ -45,7 +45,7 @@ export function MedicationsPanel({ patient }: { patient: Patient }): ReactNode {
   const { today } = localTime;
 
   return (
-    <DataView result={result} skeletonHeights={[160, 280]}>
+    <LiveDataView result={result} skeletonHeights={[160, 280]}>
       {(data) => {
         const { medications } = data;
         if (medications.length === 0) return <NoMedications patient={patient} />;
@@ -78,6 +78,6 @@ export function MedicationsPanel({ patient }: { patient: Patient }): ReactNode {
           </View>
         );
       }}
-    </DataView>
+    </LiveDataView>
   );
 }
