@@ -4,13 +4,14 @@ import { ports } from '../../dev/ports';
 import { captureScreen, expect, startSession, test } from '../support';
 import {
   PORTAL_ROUTES,
-  type PortalRoute,
+  RECORD_TABS,
   addPortalClinic,
   waitUntilLoaded,
 } from '../support/portal-routes';
 
-/** Matches what a Firestore listener names, except the user and patient documents. */
-const LISTENER_TARGET = /("collectionId":"|\/documents\/(?!users\/|patients\/))/g;
+/** Each matches the start of a name in a listener's request. The frame needs the user document. */
+const ALL_BUT_USER = /("collectionId":"|\/documents\/(?!users\/))/g;
+const PATIENT_SUBCOLLECTIONS = /("parent":"[^"]*\/documents\/patients\/)/g;
 
 interface PageState {
   handleCallable(route: Route): Promise<void> | void;
@@ -31,7 +32,7 @@ const STATES: Record<string, PageState> = {
     waitUntilShown: (page) =>
       expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible(),
   },
-  // The rules deny the renamed collection, which ends the listener with an error.
+  // The rules deny the renamed path, which ends the listener with an error.
   error: {
     handleCallable: (route) => route.abort(),
     handleListener: (route, postData) => route.fallback({ postData }),
@@ -42,52 +43,55 @@ const STATES: Record<string, PageState> = {
   },
 };
 
-async function applyState(page: Page, state: PageState): Promise<void> {
+async function applyState(page: Page, state: PageState, listenerPattern: RegExp): Promise<void> {
   await page.route(`**:${ports.functions}/**/{get,list}*`, state.handleCallable);
   await page.route(`**:${ports.firestore}/**`, (route) => {
     const fields = [...new URLSearchParams(route.request().postData() ?? '')];
-    if (!fields.some(([, value]) => value.match(LISTENER_TARGET))) return route.fallback();
+    if (!fields.some(([, value]) => value.match(listenerPattern))) return route.fallback();
     const renamedFields = fields.map(([name, value]) => [
       name,
-      value.replace(LISTENER_TARGET, '$1unknown-'),
+      value.replace(listenerPattern, '$1unknown-'),
     ]);
     return state.handleListener(route, String(new URLSearchParams(renamedFields)));
   });
 }
 
-const isRecordTab = ({ title }: PortalRoute) => title === 'Patient record';
+for (const [stateName, state] of Object.entries(STATES)) {
+  async function captureView(page: Page, name: string) {
+    await state.waitUntilShown(page);
+    await captureScreen(page, `portal/${name}-${stateName}`);
+  }
 
-/** The state applies after `startPath` has loaded. A record's tabs need the patient list first. */
-const GROUPS = [
-  { role: 'admin', name: 'pages', startPath: '/missing', routes: PORTAL_ROUTES.admin },
-  {
-    role: 'expert',
-    name: 'pages',
-    startPath: '/missing',
-    routes: PORTAL_ROUTES.expert.filter((route) => !isRecordTab(route)),
-  },
-  {
-    role: 'expert',
-    name: 'record tabs',
-    startPath: '/expert/appointments',
-    routes: PORTAL_ROUTES.expert.filter(isRecordTab),
-  },
-] as const;
+  async function captureTabs(page: Page, routeName: string, tabs: string[]) {
+    for (const tab of tabs) {
+      await page.getByRole('tab', { name: tab }).click();
+      await captureView(page, `${routeName}-${tab.toLowerCase().replace(' ', '-')}`);
+    }
+  }
 
-for (const { role, name, startPath, routes } of GROUPS) {
-  for (const [stateName, state] of Object.entries(STATES)) {
-    test(`${role} ${name}: ${stateName}`, async ({ backend, portalPage: page }) => {
+  for (const role of ['expert', 'admin'] as const) {
+    test(`${role} pages: ${stateName}`, async ({ backend, portalPage: page }) => {
       const { users, openRoute } = await addPortalClinic(backend);
-      await startSession(page, users[role], startPath);
+      await startSession(page, users[role], '/missing');
       await waitUntilLoaded(page);
-      await applyState(page, state);
+      await applyState(page, state, ALL_BUT_USER);
 
-      for (const route of routes) {
+      for (const route of PORTAL_ROUTES[role]) {
         if (route.isRedirect || (route.isStatic && stateName !== 'loaded')) continue;
         await openRoute(page, route);
-        await state.waitUntilShown(page);
-        await captureScreen(page, `portal/${route.name}-${stateName}`);
+        await captureView(page, route.name);
+        // A record has tabs only once it has loaded, so they have a test of their own.
+        const { name, tabs = [] } = route;
+        if (tabs !== RECORD_TABS) await captureTabs(page, name, tabs.slice(1));
       }
     });
   }
+
+  test(`record tabs: ${stateName}`, async ({ backend, portalPage: page }) => {
+    const { users } = await addPortalClinic(backend);
+    await startSession(page, users.expert);
+    await applyState(page, state, PATIENT_SUBCOLLECTIONS);
+    await page.getByRole('table').getByRole('link').click();
+    await captureTabs(page, 'expert-record', RECORD_TABS);
+  });
 }

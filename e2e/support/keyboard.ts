@@ -68,7 +68,7 @@ export async function expectKeyboardAccess(page: Page): Promise<void> {
   // A date input has four tab stops, and a scrolling area may have one.
   let remainingCount = 4 * pendingNames.length + 4;
   while (pendingNames.length > 0 && remainingCount > 0) {
-    for (const _name of pendingNames) await page.keyboard.press('Tab');
+    for (let index = 0; index < pendingNames.length; index += 1) await page.keyboard.press('Tab');
     remainingCount -= pendingNames.length;
     pendingNames = await listPending();
   }

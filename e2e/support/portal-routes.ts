@@ -22,6 +22,8 @@ export interface PortalRoute {
   /** True when the page loads nothing, and so has no loading or error state. */
   isStatic?: boolean;
   isRedirect?: boolean;
+  /** The page's tabs, in order. */
+  tabs?: string[];
   /** The buttons that open a dialog. */
   dialogButtons?: (string | RegExp)[];
 }
@@ -60,14 +62,14 @@ export const PORTAL_ROUTES: Record<'expert' | 'admin', PortalRoute[]> = {
       name: 'expert-list',
       path: '/expert/patients',
     }),
-    ...RECORD_TABS.map((tab) =>
-      defineRoute('expert/patients/[patientId]', 'Patient record', {
-        name: `expert-record-${tab.toLowerCase()}`,
-        path: `/expert/patients/${PATIENT_ID}?tab=${tab.toLowerCase()}`,
-        dialogButtons: tab === 'Flags' ? [/^Acknowledge:/, 'Assign medication'] : [],
-      })
-    ),
+    defineRoute('expert/patients/[patientId]', 'Patient record', {
+      name: 'expert-record',
+      path: `/expert/patients/${PATIENT_ID}`,
+      tabs: RECORD_TABS,
+      dialogButtons: [/^Acknowledge:/, 'Assign medication'],
+    }),
     defineRoute('expert/appointments', 'Appointments', {
+      tabs: ['Upcoming', 'Past'],
       dialogButtons: [/^Decline:/, 'Book a visit'],
     }),
     defineRoute('expert/availability', 'Availability', { dialogButtons: ['Add time off'] }),
@@ -91,12 +93,9 @@ export const PORTAL_ROUTES: Record<'expert' | 'admin', PortalRoute[]> = {
     defineRoute('admin/patients', 'Patients', { dialogButtons: ['New patient', /^Manage /] }),
     defineRoute('admin/import', 'Import patients', { isStatic: true }),
     defineRoute('admin/staff', 'Staff', { dialogButtons: ['Invite staff'] }),
-    ...['patients', 'cover', 'history'].map((tab) =>
-      defineRoute('admin/assignments', 'Assignments', {
-        name: `admin-assignments-${tab}`,
-        path: `/admin/assignments?tab=${tab}`,
-      })
-    ),
+    defineRoute('admin/assignments', 'Assignments', {
+      tabs: ['Patients', 'Absence cover', 'History'],
+    }),
     defineRoute('admin/audit-log', 'Audit log'),
     defineRoute('admin/notifications', 'Notifications'),
     defineRoute('admin/settings', 'Settings'),

@@ -33,7 +33,7 @@ export function DailyMoodCard({ patient, recentDays }: DailyMoodCardProps): Reac
           onChange={setDayCount}
         />
       }>
-      <LiveDataView result={recentDays} skeletonHeights={[200]}>
+      <LiveDataView isInCard result={recentDays} skeletonHeights={[200]}>
         {(days) =>
           days.some((day) => day.localDate >= startDate) ? (
             <MoodChart days={days} startDate={startDate} endDate={today} markers={markers} />

@@ -23,6 +23,11 @@ export function OpenFlagList({ patient, summary, record }: RecordProps): ReactNo
       />
     );
   }
+  if (!openFlags.data && summary.openFlags.length > 0) {
+    return (
+      <Banner tone="danger" title="This patient has an open flag" message="Loading its details…" />
+    );
+  }
   return (
     <>
       {[...(openFlags.data ?? [])].sort(compareFlags).map((flag) => (

@@ -48,7 +48,7 @@ export function QuestionnaireCard({
           onChange={onTypeChange}
         />
       }>
-      <LiveDataView result={responses} skeletonHeights={[238]}>
+      <LiveDataView isInCard result={responses} skeletonHeights={[238]}>
         {({ items }) =>
           items.length > 0 ? (
             <QuestionnaireChart

@@ -35,7 +35,7 @@ export function ReviewCard({ patient, summary, record, recentDays }: ReviewCardP
     : `The last ${DEFAULT_REVIEW_DAY_COUNT} days`;
   return (
     <Card title={title}>
-      <LiveDataView result={result} skeletonHeights={[44, 44, 44]}>
+      <LiveDataView isInCard result={result} skeletonHeights={[44, 44, 44]}>
         {(data) => (
           <>
             {QUESTIONNAIRE_TYPES.map((type) => (

@@ -1,6 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import { DataView } from '@/components/data/DataView';
+import { Banner } from '@/components/ui/Banner';
+
+type LiveDataViewProps<Data> = ComponentProps<typeof DataView<Data>> & {
+  /** Shows an error as one line, for a page on which several cards can fail together. */
+  isInCard?: boolean;
+};
 
 /**
  * A `DataView` that shows the error in place of the last data once its listener has ended. After an
@@ -8,8 +14,14 @@ import { DataView } from '@/components/data/DataView';
  */
 export function LiveDataView<Data>({
   result,
+  isInCard = false,
   ...viewProps
-}: ComponentProps<typeof DataView<Data>>): ReactNode {
+}: LiveDataViewProps<Data>): ReactNode {
   const hasEnded = result.error !== null && result.error.reason !== 'unavailable';
-  return <DataView {...viewProps} result={hasEnded ? { ...result, data: undefined } : result} />;
+  const data = hasEnded ? undefined : result.data;
+  if (isInCard && result.error && data === undefined) {
+    const action = { label: 'Retry', onPress: result.refresh };
+    return <Banner tone="warning" message="We couldn't load this." action={action} />;
+  }
+  return <DataView {...viewProps} result={{ ...result, data }} />;
 }

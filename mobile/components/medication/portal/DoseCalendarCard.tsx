@@ -31,7 +31,7 @@ export function DoseCalendarCard({ patient, onOpenMedications }: DoseCalendarCar
 
   return (
     <AdherenceCard data={result.data} today={today} className="grow">
-      <LiveDataView result={result} skeletonHeights={[190, 56]}>
+      <LiveDataView isInCard result={result} skeletonHeights={[190, 56]}>
         {({ medications, dates, doses }) => {
           const currentMedications = medications.filter((item) => isMedicationCurrent(item, today));
           return (
