@@ -4,7 +4,7 @@ import { type Functions, type FunctionsError, httpsCallable } from 'firebase/fun
 import type { CallFunction } from './server-client';
 
 /** Attaches the text that `contract` defines for `reason`. */
-export function createContractError(
+function createContractError(
   contract: Contract,
   reason: string,
   details: AppErrorDetails = {}

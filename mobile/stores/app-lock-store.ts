@@ -44,7 +44,7 @@ export async function openAppLockStore(context: PatientContext): Promise<AppLock
   let backgroundedAt: number | null = 0;
   let isAuthenticating = false;
 
-  async function authenticate(promptMessage: string): Promise<AuthenticationResult> {
+  async function authenticateUser(promptMessage: string): Promise<AuthenticationResult> {
     if (isAuthenticating) return 'failed';
     isAuthenticating = true;
     const result = await biometrics.authenticate(promptMessage).catch(() => 'failed' as const);
@@ -54,7 +54,8 @@ export async function openAppLockStore(context: PatientContext): Promise<AppLock
 
   async function unlock(): Promise<void> {
     // Only someone who knows the passcode can remove it, so a phone without one opens.
-    if ((await authenticate('Unlock Seaglass')) !== 'failed') store.setState({ isLocked: false });
+    if ((await authenticateUser('Unlock Seaglass')) !== 'failed')
+      store.setState({ isLocked: false });
   }
 
   return {
@@ -74,7 +75,7 @@ export async function openAppLockStore(context: PatientContext): Promise<AppLock
       if (shouldLock) void unlock();
     },
     async saveSettings(settings) {
-      const result = await authenticate("Confirm it's you");
+      const result = await authenticateUser("Confirm it's you");
       if (result === 'failed') return;
       if (result === 'unavailable' && settings.isEnabled) {
         throw new AppError('passcode_required', 'The device has no enrolled credential', {

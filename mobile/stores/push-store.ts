@@ -33,7 +33,7 @@ export function createPushStore({ dependencies, session }: SessionContext): Push
     return choice === 'on' && permission === 'granted' ? 'on' : 'off';
   }
 
-  async function register(): Promise<void> {
+  async function registerToken(): Promise<void> {
     await service.register();
     isRegistered = true;
   }
@@ -56,7 +56,7 @@ export function createPushStore({ dependencies, session }: SessionContext): Push
     config: createRequestData(service.getConfig),
     async enable() {
       const isGranted = (await pushGateway.requestPermission()) === 'granted';
-      if (isGranted) await register();
+      if (isGranted) await registerToken();
       await saveChoice(isGranted ? 'on' : 'off');
     },
     async disable() {
@@ -67,7 +67,7 @@ export function createPushStore({ dependencies, session }: SessionContext): Push
     async refresh() {
       const status = await readStatus();
       store.setState({ status });
-      if (status === 'on' && !isRegistered && !isSigningOut) await register();
+      if (status === 'on' && !isRegistered && !isSigningOut) await registerToken();
     },
   };
 }

@@ -40,18 +40,18 @@ export function createStubServer(network) {
   }
   network.subscribe(notifyListeners);
 
-  function subscribe(read, observer) {
+  function subscribeToData(read, observer) {
     let lastJson;
-    function listener() {
-      if (!listeners.has(listener) || !network.getState().isOnline) return;
+    function notifyObserver() {
+      if (!listeners.has(notifyObserver) || !network.getState().isOnline) return;
       const json = JSON.stringify(read());
       if (json === lastJson) return;
       lastJson = json;
       observer.onData(JSON.parse(json));
     }
-    listeners.add(listener);
-    void Promise.resolve().then(listener);
-    return () => listeners.delete(listener);
+    listeners.add(notifyObserver);
+    void Promise.resolve().then(notifyObserver);
+    return () => listeners.delete(notifyObserver);
   }
 
   async function runRequest(perform) {
@@ -95,8 +95,10 @@ export function createStubServer(network) {
     getDocument: (path) => runRequest(() => documents.get(path) ?? null),
     getQuery: (spec) => runRequest(() => runQuery(documents, spec)),
     countQuery: (spec) => runRequest(() => runQuery(documents, spec).length),
-    subscribeToDocument: (path, observer) => subscribe(() => documents.get(path) ?? null, observer),
-    subscribeToQuery: (spec, observer) => subscribe(() => runQuery(documents, spec), observer),
+    subscribeToDocument: (path, observer) =>
+      subscribeToData(() => documents.get(path) ?? null, observer),
+    subscribeToQuery: (spec, observer) =>
+      subscribeToData(() => runQuery(documents, spec), observer),
     setDocument: (path, data) => runRequest(() => setData(path, data)),
     updateDocument: (path, fields) =>
       runRequest(() => setData(path, { ...documents.get(path), ...fields })),

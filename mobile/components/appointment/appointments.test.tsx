@@ -8,6 +8,7 @@ import { createSlot, getSlotPath } from '@seaglass/domain/availability';
 import { AppError, DAY_MS, HOUR_MS, MINUTE_MS, getAppointmentPath } from '@seaglass/domain/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';
 import { createTestPhone } from '@/test-support/test-phone';
 
@@ -35,14 +36,9 @@ function addAppointment(options = {}, steps = []) {
   phone.server.setData(getAppointmentPath(appointment.id), appointment);
 }
 
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 async function requestTime(time = '14:30') {
-  await press(time, 'radio');
-  await press('Request this time');
+  await pressControl(time, 'radio');
+  await pressControl('Request this time');
 }
 
 function refuseBooking(reason) {
@@ -85,7 +81,7 @@ describe('booking', () => {
     const book = refuseBooking('unavailable');
     await renderScreen('/appointments/book', phone);
     await requestTime();
-    await press('Request this time');
+    await pressControl('Request this time');
     expect(book.mock.calls).toEqual([book.mock.calls[0], book.mock.calls[0]]);
   });
 
@@ -108,14 +104,14 @@ describe('booking', () => {
   it('loads later dates on request', async () => {
     for (let index = 0; index < 110; index += 1) addSlot(START_AT + index * 6 * HOUR_MS);
     await renderScreen('/appointments/book', phone);
-    await press('Later dates');
+    await pressControl('Later dates');
     expect(await screen.findByRole('radio', { name: /10 February/ })).toBeOnTheScreen();
   });
 
   it('says that booking needs a connection while offline', async () => {
     addSlot();
     const { setOnline } = await renderScreen('/appointments/book', phone);
-    await press('14:30', 'radio');
+    await pressControl('14:30', 'radio');
     await setOnline(false);
     expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Request this time' })).toBeDisabled();
@@ -150,8 +146,8 @@ describe('appointment detail', () => {
       addAppointment({}, [[{ type: 'cancel', actor: 'patient' }, START_AT - DAY_MS]])
     );
     await renderScreen('/appointments/a1', phone);
-    await press('Cancel visit');
-    await press('Yes, cancel it');
+    await pressControl('Cancel visit');
+    await pressControl('Yes, cancel it');
     expect(await screen.findByText('You cancelled')).toBeOnTheScreen();
   });
 
@@ -161,7 +157,7 @@ describe('appointment detail', () => {
     const slot = addSlot();
     const reschedule = phone.server.handleCall(rescheduleAppointmentContract);
     await renderScreen('/appointments/a1', phone);
-    await press('Reschedule');
+    await pressControl('Reschedule');
     await requestTime();
     expect(reschedule).toHaveBeenCalledWith({ appointmentId: 'a1', slotId: slot.id });
   });

@@ -23,7 +23,7 @@ export function DeviceHelp({ call: { devices, phoneControls }, state }: CallProp
   if (!device) return null;
   const isDenied = state[device] === 'denied';
 
-  function retry(): void {
+  function reopenDevices(): void {
     if (state.camera !== 'ready') devices.setCameraOn(true);
     devices.open();
   }
@@ -42,7 +42,7 @@ export function DeviceHelp({ call: { devices, phoneControls }, state }: CallProp
           onPress={phoneControls.openSettings}
         />
       )}
-      <Button isCompact variant="neutral" label="Try again" onPress={retry} />
+      <Button isCompact variant="neutral" label="Try again" onPress={reopenDevices} />
     </Banner>
   );
 }

@@ -13,7 +13,7 @@ const BAND_TONES: Record<ChartAudience, Tone[]> = {
   expert: ['success', 'neutral', 'warning', 'danger', 'danger'],
 };
 
-export function getBandTone(bandIndex: number, audience: ChartAudience): Tone {
+function getBandTone(bandIndex: number, audience: ChartAudience): Tone {
   return BAND_TONES[audience][bandIndex] ?? 'neutral';
 }
 

@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
 import { ExerciseRow } from '@/components/exercise/ExerciseRow';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/use-action';
 import { usePatientStores } from '@/hooks/use-patient';
 
@@ -32,7 +34,9 @@ export function CompanionOptions(): ReactNode {
     setView(null);
   });
 
-  function close(): void {
+  const confirmation = view === 'clear' || view === 'stop' ? CONFIRMATIONS[view] : null;
+
+  function closeSheet(): void {
     setView(null);
     confirm.clearError();
   }
@@ -45,35 +49,41 @@ export function CompanionOptions(): ReactNode {
         className="-ml-5 -mr-1"
         onPress={() => setView('menu')}
       />
-      <Sheet isOpen={view === 'menu'} title="Chat options" onClose={close}>
-        <ListGroup isPlain>
-          <ExerciseRow exercise="breathing" onOpen={close} />
-          <ExerciseRow exercise="grounding" onOpen={close} />
-          <ListRow
-            title="Clear history"
-            icon="trash-outline"
-            tone="danger"
-            onPress={() => setView('clear')}
-          />
-          <ListRow
-            title="Stop using the companion"
-            icon="power-outline"
-            tone="neutral"
-            onPress={() => setView('stop')}
-          />
-        </ListGroup>
+      <Sheet
+        isOpen={view !== null}
+        title={confirmation?.title ?? 'Chat options'}
+        onClose={closeSheet}>
+        {confirmation ? (
+          <>
+            <Text tone="muted">{confirmation.message}</Text>
+            {confirm.errorMessage && <Banner tone="danger" message={confirm.errorMessage} />}
+            <Button
+              label={confirmation.confirmLabel}
+              variant="danger"
+              isLoading={confirm.isPending}
+              onPress={confirm.run}
+            />
+            <Button label="Cancel" variant="text" onPress={closeSheet} />
+          </>
+        ) : (
+          <ListGroup isPlain>
+            <ExerciseRow exercise="breathing" onOpen={closeSheet} />
+            <ExerciseRow exercise="grounding" onOpen={closeSheet} />
+            <ListRow
+              title="Clear history"
+              icon="trash-outline"
+              tone="danger"
+              onPress={() => setView('clear')}
+            />
+            <ListRow
+              title="Stop using the companion"
+              icon="power-outline"
+              tone="neutral"
+              onPress={() => setView('stop')}
+            />
+          </ListGroup>
+        )}
       </Sheet>
-      {view !== null && view !== 'menu' && (
-        <ConfirmDialog
-          {...CONFIRMATIONS[view]}
-          isOpen
-          isDestructive
-          isLoading={confirm.isPending}
-          error={confirm.errorMessage}
-          onConfirm={confirm.run}
-          onCancel={close}
-        />
-      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from '@seaglass/domain/companion';
 import { AppError, CLINIC_CONFIG_PATH, getPatientDocumentPath } from '@seaglass/domain/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { pressControl, typeText } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';
@@ -159,6 +160,15 @@ describe('with consent', () => {
     for (const name of ['Chat options', 'Clear history', 'Clear chat']) await pressControl(name);
     expect(clear).toHaveBeenCalledTimes(1);
     expect(screen.getByText('What would you like to talk about?')).toBeOnTheScreen();
+  });
+
+  // iOS can drop a modal that is presented while a sibling is being dismissed.
+  it('asks for confirmation in the modal that showed the options', async () => {
+    await renderScreen('/companion', phone);
+    await pressControl('Chat options');
+    const modal = screen.UNSAFE_getByType(Modal);
+    await pressControl('Clear history');
+    expect(screen.UNSAFE_getByType(Modal) === modal).toBe(true);
   });
 
   it('says that it cannot reply offline, and offers the exercises', async () => {

@@ -23,6 +23,7 @@ function Wordmark(): ReactNode {
         variant="title"
         headingLevel={1}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1}
         className="shrink">
         Seaglass

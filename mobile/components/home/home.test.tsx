@@ -1,7 +1,7 @@
 import { AppError, getPatientCollectionPath } from '@seaglass/domain/core';
 import { QUESTIONNAIRE_TYPES } from '@seaglass/domain/questionnaire';
-import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Animated } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Animated, Modal } from 'react-native';
 
 import { pressControl, pressHardwareBack, pressTwice, typeText } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';
@@ -58,6 +58,17 @@ describe('navigation', () => {
     await pressTwice('Vent Zone');
     await pressControl('Back');
     expect(screen.getByText('Up next')).toBeOnTheScreen();
+  });
+
+  it('hides an open sheet while the crisis sheet has led to another screen', async () => {
+    await renderScreen('/mood/log');
+    await pressControl('Add your own tag');
+    await typeText('Tag', 'exams');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Crisis help' }).at(-1));
+    await pressControl(/^Safety plan/);
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+    await pressControl('Back');
+    expect(screen.getByLabelText('Tag')).toHaveDisplayValue('exams');
   });
 
   it("returns to the safety plan's previous step on the hardware back button", async () => {

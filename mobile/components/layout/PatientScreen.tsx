@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { IsScreenFocusedContext } from '@/components/ui/Sheet';
 import type { GradientColors } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
@@ -31,19 +33,22 @@ export function PatientScreen({
 }: PatientScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   return (
-    <View className="flex-1 overflow-hidden bg-background">
-      {gradient && <LinearGradient colors={gradient} style={StyleSheet.absoluteFill} />}
-      {background}
-      <View style={{ paddingTop: insets.top + 4 }}>
-        <ScreenHeader {...{ title, header, onBack, headerLeft, headerRight }} />
-      </View>
-      {!isOnline && offlineMessage !== null && (
-        <View className="pb-2">
-          <OfflineBanner message={offlineMessage} />
+    <IsScreenFocusedContext value={isFocused}>
+      <View className="flex-1 overflow-hidden bg-background">
+        {gradient && <LinearGradient colors={gradient} style={StyleSheet.absoluteFill} />}
+        {background}
+        <View style={{ paddingTop: insets.top + 4 }}>
+          <ScreenHeader {...{ title, header, onBack, headerLeft, headerRight }} />
         </View>
-      )}
-      <ScreenBody {...bodyProps} />
-    </View>
+        {!isOnline && offlineMessage !== null && (
+          <View className="pb-2">
+            <OfflineBanner message={offlineMessage} />
+          </View>
+        )}
+        <ScreenBody {...bodyProps} />
+      </View>
+    </IsScreenFocusedContext>
   );
 }

@@ -45,7 +45,7 @@ export function ScreenBody({
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       className={joinClassNames(
         'gap-2 px-5 pt-3',
-        isFooterRaised ? 'border-t border-border bg-surface' : 'bg-background'
+        isFooterRaised ? 'border-t border-border bg-surface' : isScrollable && 'bg-background'
       )}
       style={{ paddingBottom: insets.bottom + CARD_GAP }}>
       {footer}

@@ -42,7 +42,8 @@ export function ScreenHeader({
             <Text
               variant={isLarge ? 'display' : 'heading'}
               headingLevel={1}
-              numberOfLines={2}
+              numberOfLines={isLarge ? 1 : 2}
+              adjustsFontSizeToFit={isLarge}
               maxFontSizeMultiplier={isLarge ? 1 : CHROME_MAX_FONT_SCALE}
               className="shrink">
               {title}

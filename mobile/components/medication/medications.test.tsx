@@ -2,6 +2,7 @@ import { HOUR_MS, getPatientDocumentPath } from '@seaglass/domain/core';
 import { createStoppedMedication, recordDoseContract } from '@seaglass/domain/medication';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressControl } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';
 import { createTestPhone } from '@/test-support/test-phone';
 
@@ -19,11 +20,6 @@ function createPhone(medications = [buildMedication()]) {
   return { phone, recordDose: phone.server.handleCall(recordDoseContract) };
 }
 
-async function pressButton(name, role = 'button') {
-  const button = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(button));
-}
-
 describe('Medications', () => {
   it('shows an empty state without medications', async () => {
     await renderScreen('/medications');
@@ -33,9 +29,9 @@ describe('Medications', () => {
   it('E12: corrects a taken dose to missed', async () => {
     const { phone, recordDose } = createPhone();
     await renderScreen('/medications', phone);
-    await pressButton('Taken: Sertraline at 9:00');
-    await pressButton('Change Sertraline at 9:00');
-    await pressButton('Missed: Sertraline at 9:00');
+    await pressControl('Taken: Sertraline at 9:00');
+    await pressControl('Change Sertraline at 9:00');
+    await pressControl('Missed: Sertraline at 9:00');
     expect(await screen.findByText('Missed')).toBeOnTheScreen();
     const [[takenRecord], [missedRecord]] = recordDose.mock.calls;
     expect(missedRecord.version).toBeGreaterThan(takenRecord.version);
@@ -51,7 +47,7 @@ describe('Medications', () => {
 
   it('offers no change for a dose that is more than 24 hours old', async () => {
     await renderScreen('/medications', createPhone().phone);
-    await pressButton(/Monday 11 January/, 'radio');
+    await pressControl(/Monday 11 January/, 'radio');
     expect(screen.getByText('Missed')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Sertraline at/ })).toBeNull();
   });
@@ -60,7 +56,7 @@ describe('Medications', () => {
     const changedAt = Date.parse('2027-01-11T18:00:00-05:00');
     const medication = buildEditedMedication(buildMedication(), { dose: '100 mg' }, changedAt);
     await renderScreen('/medications', createPhone([medication]).phone);
-    await pressButton(/Monday 11 January/, 'radio');
+    await pressControl(/Monday 11 January/, 'radio');
     expect(screen.getByText('50 mg')).toBeOnTheScreen();
   });
 
@@ -69,10 +65,10 @@ describe('Medications', () => {
     const recordedAt = phone.clock.getCurrentTime();
     const { setOnline, restartApp } = await renderScreen('/medications', phone);
     await setOnline(false);
-    await pressButton('Taken: Sertraline at 9:00');
+    await pressControl('Taken: Sertraline at 9:00');
     phone.clock.advanceTime(72 * HOUR_MS);
     await restartApp('/medications');
-    await pressButton(/Tuesday 12 January/, 'radio');
+    await pressControl(/Tuesday 12 January/, 'radio');
     expect(screen.getByText('Taken at 9:41')).toBeOnTheScreen();
     await setOnline(true);
     await waitFor(() =>
@@ -93,7 +89,7 @@ describe('Home', () => {
   it('adds the points of a dose at once while offline', async () => {
     const { setOnline } = await renderScreen('/', createPhone().phone);
     await setOnline(false);
-    await pressButton('Taken: Sertraline');
+    await pressControl('Taken: Sertraline');
     expect(await screen.findByText('2 points')).toBeOnTheScreen();
   });
 
@@ -104,14 +100,14 @@ describe('Home', () => {
       timesOfDay: ['09:30'],
     });
     await renderScreen('/', createPhone([buildMedication(), buspirone]).phone);
-    await pressButton('Taken: Sertraline');
+    await pressControl('Taken: Sertraline');
     expect(screen.queryByRole('button', { name: 'Taken: Buspirone' })).toBeNull();
   });
 
   it('offers the dose again after Undo', async () => {
     await renderScreen('/', createPhone().phone);
-    await pressButton('Taken: Sertraline');
-    await pressButton('Undo');
+    await pressControl('Taken: Sertraline');
+    await pressControl('Undo');
     expect(await screen.findByRole('button', { name: 'Taken: Sertraline' })).toBeOnTheScreen();
   });
 });

@@ -42,7 +42,7 @@ export function UnsentItemCard({ item }: { item: OutboxItem }): ReactNode {
               {formatDateTime(item.createdAt)}
             </Text>
           </View>
-          <Text numberOfLines={6}>{text}</Text>
+          <Text numberOfLines={9}>{text}</Text>
           <Banner tone="warning" message={retry.errorMessage ?? item.failureMessage ?? ''} />
           <View className="flex-row flex-wrap gap-2">
             <Button label="Retry" isCompact onPress={retry.run} />

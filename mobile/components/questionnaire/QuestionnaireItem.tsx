@@ -42,6 +42,7 @@ export function QuestionnaireItem({
         <Text
           variant={itemText.length > MAX_DISPLAY_ITEM_LENGTH ? 'title' : 'display'}
           headingLevel={2}
+          maxFontSizeMultiplier={1.5}
           className="min-h-[68px]">
           {itemText}
         </Text>

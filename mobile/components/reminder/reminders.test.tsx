@@ -4,6 +4,7 @@ import { saveUserProfileContract } from '@seaglass/domain/user';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { pressControl } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';
 import { createTestPhone } from '@/test-support/test-phone';
 
@@ -28,11 +29,6 @@ function listScheduled(reminderKind) {
 
 const listTriggers = (reminderKind) => listScheduled(reminderKind).map(({ trigger }) => trigger);
 
-async function pressButton(name, role = 'button') {
-  const button = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(button));
-}
-
 /** Taps the 09:00 dose reminder of this morning. */
 function tapDoseReminder(action, patientId = phone.patientId) {
   const data = { reminderKind: 'medication', patientId, localTime: '09:00', link: '/medications' };
@@ -41,12 +37,12 @@ function tapDoseReminder(action, patientId = phone.patientId) {
 }
 
 async function pickDoseReminderTime(hour, minute) {
-  await pressButton(/9:00 dose, Remind me at/);
+  await pressControl(/9:00 dose, Remind me at/);
   const date = new Date(2027, 0, 15, hour, minute);
   await act(async () =>
     fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'change', { type: 'set' }, date)
   );
-  if (Platform.OS === 'ios') await pressButton('Done');
+  if (Platform.OS === 'ios') await pressControl('Done');
 }
 
 beforeEach(() => {
@@ -59,7 +55,7 @@ describe('scheduling', () => {
   it('schedules a daily mood reminder that is turned on offline', async () => {
     const { setOnline } = await renderScreen('/reminders', phone);
     await setOnline(false);
-    await pressButton('Daily mood', 'switch');
+    await pressControl('Daily mood', 'switch');
     await waitFor(() =>
       expect(listTriggers('mood')).toEqual([{ type: 'daily', deviceTime: '20:00' }])
     );
@@ -103,14 +99,14 @@ describe('scheduling', () => {
     phone.localNotifications.permission = 'undetermined';
     await renderScreen('/reminders', phone);
     expect(listScheduled('medication')).toEqual([]);
-    await pressButton('Allow');
+    await pressControl('Allow');
     await waitFor(() => expect(listScheduled('medication')).toHaveLength(1));
   });
 
   it('leads to Settings when the permission is denied', async () => {
     phone.localNotifications.permission = 'denied';
     await renderScreen('/reminders', phone);
-    await pressButton('Open Settings');
+    await pressControl('Open Settings');
     expect(phone.localNotifications.settingsOpenCount).toBe(1);
   });
 });
@@ -130,7 +126,7 @@ describe('tapping a reminder', () => {
   it('does not record again when Taken is delivered again after Undo', async () => {
     await renderScreen('/', phone);
     await tapDoseReminder('taken');
-    await pressButton('Undo');
+    await pressControl('Undo');
     await tapDoseReminder('taken');
     expect(recordDose.mock.calls.map(([{ status }]) => status)).toEqual(['taken', 'pending']);
   });
@@ -146,7 +142,7 @@ describe('tapping a reminder', () => {
     await tapDoseReminder('snooze');
     const trigger = { type: 'date', fireAt: phone.clock.getCurrentTime() + 10 * MINUTE_MS };
     expect(listTriggers('medication')).toContainEqual(trigger);
-    await pressButton('Taken: Sertraline at 9:00');
+    await pressControl('Taken: Sertraline at 9:00');
     await waitFor(() => expect(listTriggers('medication')).not.toContainEqual(trigger));
   });
 
@@ -174,7 +170,7 @@ describe('a phone in another time zone', () => {
 
   it('E10: asks once, and keeps reminders at the times of the slots', async () => {
     const { restartApp } = await renderScreen('/medications', phone);
-    await pressButton('Keep New York');
+    await pressControl('Keep New York');
     await restartApp('/medications');
     expect(screen.queryByText('Switch to Chicago time?')).toBeNull();
     expect(listTriggers('medication')).toEqual([{ type: 'daily', deviceTime: '08:00' }]);
@@ -185,7 +181,7 @@ describe('a phone in another time zone', () => {
       phone.server.setData(getUserPath(phone.patientId), { ...phone.user, timezone })
     );
     await renderScreen('/medications', phone);
-    await pressButton('Switch');
+    await pressControl('Switch');
     await waitFor(() =>
       expect(listTriggers('medication')).toEqual([{ type: 'daily', deviceTime: '09:00' }])
     );

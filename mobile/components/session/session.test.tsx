@@ -80,6 +80,11 @@ describe("the Couldn't be sent list", () => {
     expect(await screen.findByText(/A marker note/)).toBeOnTheScreen();
   });
 
+  it('says what can be done about a refusal that has no text of its own', async () => {
+    await renderRefusedMood();
+    expect(await screen.findByText(/Try again, or copy it/)).toBeOnTheScreen();
+  });
+
   it('sends a refused write on Retry', async () => {
     const { phone } = await renderRefusedMood();
     await pressControl('Retry');

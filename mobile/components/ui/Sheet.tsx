@@ -11,6 +11,9 @@ import { SheetWindow, type SheetWindowProps } from './SheetWindow';
 /** The default `headerAccessory`. The patient app provides Crisis help here for every sheet. */
 export const SheetAccessoryContext = createContext<ReactNode>(null);
 
+/** A modal would stay above the next screen, so a sheet hides while its own screen is not on top. */
+export const IsScreenFocusedContext = createContext(true);
+
 export interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
@@ -29,10 +32,11 @@ export interface SheetProps {
 
 /**
  * A bottom sheet on narrow screens and a centred dialog on wide ones. iOS presents one modal per
- * parent, so render a second sheet inside the first, not beside it.
+ * parent, so a second step replaces the content of the open sheet.
  */
 export function Sheet({ isOpen, Window = SheetWindow, ...panelProps }: SheetProps): ReactNode {
-  if (!isOpen) return null;
+  const isScreenFocused = useContext(IsScreenFocusedContext);
+  if (!isOpen || !isScreenFocused) return null;
   return (
     <CoverableWindow Window={Window} label={panelProps.title} onClose={panelProps.onClose}>
       <SheetPanel {...panelProps} />

@@ -39,6 +39,7 @@ export function YouScreen(): ReactNode {
       </ListGroup>
       <SectionLabel>Exercises</SectionLabel>
       <ExerciseList />
+      <SectionLabel>Account</SectionLabel>
       <ListGroup>
         <SettingsRow />
         <SignOutRow />

@@ -1,10 +1,12 @@
-import { MINUTE_MS, SECOND_MS, getErrorMessage, getErrorReason } from '@seaglass/domain/core';
+import { AppError, MINUTE_MS, SECOND_MS, getErrorReason } from '@seaglass/domain/core';
 
 import type { OutboxItem } from './outbox-types';
 
 const MIN_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 const TRANSIENT_REASONS = ['unavailable', 'internal', 'rate_limited'];
+/** The general error texts ask for a correction, and a queued write cannot be edited. */
+const REFUSAL_MESSAGE = "Seaglass couldn't accept this. Try again, or copy it to keep it.";
 
 export interface OutboxWorkerOptions {
   /** Returns undefined when there is nothing to send, or when sending is not possible now. */
@@ -39,7 +41,8 @@ export function createOutboxWorker(options: OutboxWorkerOptions): OutboxWorker {
         await options.verifySession();
       }
       if (reason === 'session_ended' || TRANSIENT_REASONS.includes(reason)) throw error;
-      return options.markItemFailed(item, getErrorMessage(error));
+      const userMessage = error instanceof AppError ? error.details.userMessage : undefined;
+      return options.markItemFailed(item, userMessage ?? REFUSAL_MESSAGE);
     }
     await options.removeItem(item);
   }
