@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   captureScreen,
   expect,
@@ -9,16 +7,8 @@ import {
   signIn,
   test,
 } from '../support';
-import { answerItems, doubleTextSize, tickConsentBoxes } from '../support/patient-steps';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-async function captureWithText(page: Page, text: string, name: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
-  await captureScreen(page, name);
-}
+import { answerItems, tickConsentBoxes } from '../support/patient-steps';
+import { captureWithText, pressButton } from './steps';
 
 test('a new patient', async ({ backend, patientPage: page }) => {
   const { email } = await backend.addPatient({
@@ -104,8 +94,4 @@ test('a patient with history', async ({ patientPage: page }) => {
 
   await page.goto('/settings/profile');
   await captureWithText(page, 'Emergency contact', 'profile');
-  await page.goto('/');
-  await expect(page.getByText('points')).toBeVisible();
-  await doubleTextSize(page);
-  await captureScreen(page, 'home-large-text');
 });

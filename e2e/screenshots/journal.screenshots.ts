@@ -15,12 +15,9 @@ import {
   test,
 } from '../support';
 import { storeMoodEntry } from '../support/patient-activity';
+import { pressButton } from './steps';
 
 const MOOD_SCORES = [4, 3, 5, 0, 4, 2, 1, 3, 3, 0, 4, 2, 3, 4];
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function addPatientWithHistory(backend: E2eBackend): Promise<User> {
   const patient = await backend.addPatient({ expert: await backend.addExpert() });

@@ -140,12 +140,12 @@ test('patient notifications', async ({ backend, patientPage: page }) => {
     buildNotification(patient.id, now - HOUR_MS, {
       kind: 'appointment',
       title: 'Your visit is confirmed',
-      body: 'Open Seaglass for the details.',
+      body: 'Monday at 2:30 PM (New York time).',
     }),
     buildNotification(patient.id, now - 25 * HOUR_MS, {
       kind: 'medication',
       title: 'Your list has changed',
-      body: 'Open Seaglass to see it.',
+      body: 'Please take a look before your next dose.',
       readAt: now,
     }),
   ];
