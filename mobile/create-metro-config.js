@@ -8,6 +8,9 @@ module.exports = function createMetroConfig(projectDirectory) {
     enableSourceContextInDevelopment: false,
   });
 
+  // Without `module`, @hookform/resolvers resolves to CommonJS and adds a second react-hook-form.
+  config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
+
   // An export inlines these settings, and Metro's cache key ignores them by default.
   const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   config.cacheVersion = JSON.stringify(settings.sort());
