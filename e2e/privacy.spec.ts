@@ -14,7 +14,7 @@ test('a patient sees an access, exports, and deletes the account while a flag is
   await submitPhq9(backend, patient, 1);
   await Promise.all([startSession(patientPage, patient), startSession(portalPage, expert)]);
 
-  await portalPage.getByText('Noor Haddad').click();
+  await portalPage.getByRole('link', { name: 'Noor Haddad' }).click();
   await openSettingsPage(patientPage, 'Who opened my record');
   await expect(patientPage.getByText('Opened', { exact: true })).toBeVisible();
   await pressButton(patientPage, 'Back');
