@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { DAY_MS, getPatientDocumentPath } from '@seaglass/domain/core';
 import type { User } from '@seaglass/domain/user';
 

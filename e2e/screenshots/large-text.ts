@@ -6,7 +6,7 @@ import type { Page } from '@playwright/test';
  */
 export async function applyPhoneTextScale(page: Page): Promise<void> {
   await page.evaluate(() => {
-    function getTextScale(element) {
+    function getTextScale(element: HTMLElement): number {
       const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
       for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
         const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};

@@ -6,7 +6,7 @@ import {
 } from '@seaglass/domain/appointment';
 import { createSlot, getSlotPath } from '@seaglass/domain/availability';
 import { AppError, DAY_MS, HOUR_MS, MINUTE_MS, getAppointmentPath } from '@seaglass/domain/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressControl } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';

@@ -1,6 +1,6 @@
 import { HOUR_MS, getPatientDocumentPath } from '@seaglass/domain/core';
 import { createStoppedMedication, recordDoseContract } from '@seaglass/domain/medication';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl } from '@/test-support/interactions';
 import { renderScreen } from '@/test-support/render-screen';
