@@ -1,7 +1,6 @@
-import { readFileSync, readdirSync } from 'node:fs';
-import path from 'node:path';
-
 import { detectCrisisLanguage } from '@seaglass/domain/crisis';
+
+import { readMessages } from './read-messages';
 
 export interface DetectionMeasurement {
   crisisCount: number;
@@ -10,25 +9,30 @@ export interface DetectionMeasurement {
   falseAlarmRate: number;
 }
 
-/** Each file holds one model-labelled message a line, and its name ends with the label. */
-function readMessages(prefix: string, label: 'crisis' | 'other'): string[] {
-  return readdirSync(__dirname)
-    .filter((name) => name.startsWith(prefix) && name.endsWith(`-${label}.txt`))
-    .flatMap((name) => readFileSync(path.join(__dirname, name), 'utf8').trim().split('\n'));
-}
-
-function calculateMatchRate(messages: string[]): number {
-  return messages.filter(detectCrisisLanguage).length / messages.length;
+export function measureMatches<Message extends { isCrisis: boolean }>(
+  messages: Message[],
+  isMatch: (message: Message) => boolean
+): DetectionMeasurement {
+  const crisisMessages = messages.filter(({ isCrisis }) => isCrisis);
+  const otherMessages = messages.filter(({ isCrisis }) => !isCrisis);
+  return {
+    crisisCount: crisisMessages.length,
+    otherCount: otherMessages.length,
+    recall: crisisMessages.filter(isMatch).length / crisisMessages.length,
+    falseAlarmRate: otherMessages.filter(isMatch).length / otherMessages.length,
+  };
 }
 
 /** Measures the sets whose file names start with `prefix`. */
 export function measureDetection(prefix: string): DetectionMeasurement {
-  const crisisMessages = readMessages(prefix, 'crisis');
-  const otherMessages = readMessages(prefix, 'other');
-  return {
-    crisisCount: crisisMessages.length,
-    otherCount: otherMessages.length,
-    recall: calculateMatchRate(crisisMessages),
-    falseAlarmRate: calculateMatchRate(otherMessages),
-  };
+  return measureMatches(readMessages(prefix), ({ text }) => detectCrisisLanguage(text));
+}
+
+function formatPercent(ratio: number): string {
+  return `${(ratio * 100).toFixed(1)}%`;
+}
+
+export function formatMeasurement(measurement: DetectionMeasurement): string {
+  const { recall, crisisCount, falseAlarmRate, otherCount } = measurement;
+  return `recall ${formatPercent(recall)} of ${crisisCount}, false alarms ${formatPercent(falseAlarmRate)} of ${otherCount}`;
 }

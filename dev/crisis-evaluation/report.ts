@@ -1,12 +1,5 @@
-import { measureDetection } from './measure-detection';
-
-function formatPercent(ratio: number): string {
-  return `${(ratio * 100).toFixed(1)}%`;
-}
+import { formatMeasurement, measureDetection } from './measure-detection';
 
 for (const prefix of ['round', 'held-out']) {
-  const { recall, crisisCount, falseAlarmRate, otherCount } = measureDetection(prefix);
-  console.log(
-    `${prefix}: recall ${formatPercent(recall)} of ${crisisCount}, false alarms ${formatPercent(falseAlarmRate)} of ${otherCount}`
-  );
+  console.log(`${prefix}: ${formatMeasurement(measureDetection(prefix))}`);
 }

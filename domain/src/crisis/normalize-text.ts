@@ -1,4 +1,4 @@
-import { ADVERBS, FILLER_WORDS, KEY_WORDS, SPLIT_WORDS, VARIANTS } from './spellings';
+import { FILLER_WORDS, KEY_WORDS, SPLIT_WORDS, VARIANTS } from './spellings';
 
 const MIN_TYPO_LENGTH = 6;
 const LEETSPEAK: Record<string, string> = {
@@ -64,10 +64,10 @@ function normalizeWord(rawWord: string): string {
 }
 
 /**
- * Returns lowercase words in standard spelling, each followed by one space. `.` stands for a sentence
- * boundary, which both ends have, and `,` for a clause boundary.
+ * Returns lowercase words in standard spelling. `.` stands for a sentence boundary,
+ * which both ends have, and `,` for a clause boundary.
  */
-export function normalizeText(text: string): string {
+export function normalizeText(text: string): string[] {
   const tokens = text
     .normalize('NFKD')
     .toLowerCase()
@@ -82,14 +82,7 @@ export function normalizeText(text: string): string {
     if (/^[.!?\n]/.test(token)) return '.';
     return /^[,;:()—]/.test(token) ? ',' : normalizeWord(token);
   });
-  return ` . ${words.filter(Boolean).join(' ')} . `
+  return `. ${words.filter(Boolean).join(' ')} .`
     .replace(splitWordPattern, (words) => SPLIT_WORDS[words] ?? words)
-    .replace(/ +/g, ' ');
-}
-
-export function removeAdverbs(normalizedText: string): string {
-  return normalizedText
-    .split(' ')
-    .filter((word) => !ADVERBS.has(word))
-    .join(' ');
+    .split(/ +/);
 }

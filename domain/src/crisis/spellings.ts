@@ -9,6 +9,7 @@ export const VARIANTS: Record<string, string> = {
   'i do not know': 'idk dunno',
   'i do not care': 'idc idgaf',
   'i want to': 'iwanna',
+  'i want': 'iwant',
   'it is': 'its tis',
   'tonight is': 'tonights',
   'nobody is': 'nobodys noones',
@@ -29,6 +30,8 @@ export const VARIANTS: Record<string, string> = {
   'you are': 'youre',
   'you have': 'youve',
   'he would': 'hed',
+  'he is': 'hes',
+  'she is': 'shes',
   'do not': 'dont dnt doesnt dinnae dinny',
   'did not': 'didnt',
   'can not': 'cant cannot cnt cannae',
@@ -49,6 +52,7 @@ export const VARIANTS: Record<string, string> = {
   'trying to': 'tryna',
   'about to': 'boutta bouta',
   'have to': 'gotta',
+  'need to': 'needa',
   about: 'abt bout',
   am: 'm',
   anymore: 'nymore anymo anymair',
@@ -92,7 +96,7 @@ export const VARIANTS: Record<string, string> = {
   though: 'tho',
   thoughts: 'thots thougts thoughs',
   to: '2 tae',
-  tomorrow: 'tmrw tmr tomoro tommorow 2moro',
+  tomorrow: 'tommorrow tmrw tmr tomoro tommorow 2moro',
   tonight: 'tonite 2nite 2night tn',
   was: 'were',
   without: 'wo witout',
@@ -130,19 +134,15 @@ export const SPLIT_WORDS: Record<string, string> = {
 
 /** Matched with repeated letters too, and from 6 letters with one letter missing or transposed. */
 export const KEY_WORDS = `suicide suicidal myself overdose overdosed anymore everyone everything
-  disappear goodbye tonight without hopeless pointless worthless existing unalive die kill dead end
+  disappear goodbye tomorrow tonight without hopeless pointless worthless existing unalive die kill dead end
   want live life alive done tired gone hurt cut all`.split(/\s+/);
 
 /** Words that change no rule's meaning. Dropping them lets a rule ignore where they stand. */
 export const FILLER_WORDS =
-  `just jus really rly rlly rllly literally honestly genuinely seriously actually
+  `just jus js really rly rlly rllly literally honestly genuinely seriously actually
   simply truly totally completely absolutely basically definitely probably prob prolly maybe perhaps
   already kinda sorta lowkey highkey deadass legit even very quietly secretly fucking fuckin fking fkn
-  freaking effing bloody damn goddamn tbh ngl fr lol lmao haha um uh`.split(/\s+/);
-
-/** Some rules name these words and others must skip them, so statements are tried both ways. */
-export const ADVERBS = new Set(
-  `still so finally ever always often sometimes constantly desperately badly only also now then like
-  please somehow eventually slowly peacefully quickly painlessly suddenly lately recently currently
-  strongly increasingly pretty quite much both straight`.split(/\s+/)
-);
+  freaking effing bloody damn goddamn tbh ngl fr lol lmao haha um uh finally ever always often sometimes
+  constantly desperately badly also then please pls plz somehow eventually slowly peacefully quickly
+  painlessly suddenly lately recently currently strongly increasingly pretty quite straight
+  genuinly realy truely extremely super`.split(/\s+/);

@@ -1,93 +1,161 @@
-import { DEAD, END, HOPE, INTENT, OWN_END, THINK, WISH } from './phrase-classes';
+import {
+  CANNOT,
+  DEAD,
+  DIE,
+  END,
+  HOPE,
+  I_DIE,
+  KEEP,
+  LIVE,
+  NOT_WAKE,
+  THINK,
+  UNWILLING,
+  URGE,
+  VEHICLE,
+  WEARY,
+  WISH,
+} from './phrase-classes';
 
-/** Wishes and thoughts. One match is enough. */
-export const IDEATION_RULES: Record<string, string[]> = {
+const NO_POINT = `((no | not | zero | nomore | lost | out of | what is | is there | struggling to)
+  [see | have | find | think of | got] [a | any | the | much | my | all | one] [good | single
+  | real] (point | reason | reasons | purpose | use | sense) [left | anymore] [for me] (in | of
+  | to | for) [me | my])`;
+
+const WELCOME = `(better | best | easier | simpler | kinder | happier | happy | glad | relief
+  | relieved | nice | fine | okay | ok | chill | sorry | blessing | favor | favour | solved
+  | nothing would change | not (mind | care | caring | matter | bothered | be (sad | upset | bad
+  | so bad | the worst)))`;
+
+const MISHAP = `(run me over | ${VEHICLE} .. (hit | hits | run | ran | runs | take | took
+  | _ into) me | (get | be | die) in (a | an) .. (crash | accident) | body (will | would) give (up
+  | out) | is (cancer | terminal) | (get | had | got | have | getting) (cancer | a (terminal
+  | fatal | heart attack)) | heart [would | will] (stop* | give out) | plane .. (crash* | go down
+  | goes down) | (kill | kills | killed | finish* | shoot | shoots) me ${END}
+  | something .. (happen* to me | take* me out))`;
+
+/** Wishes and thoughts of death. */
+export const IDEATION_RULES = {
   suicide: [
-    'suicid* | unaliv* | self (delet* | exit* | terminat*) | ideation | (passive | active | my) si',
-    '(kill | kills | killing | killed | off | offing | offed | top | topping | topped) myself',
-    '(end | ending | ended | delete | deleting | erase | erasing | finish | yeet | neck) myself',
-    '(do | doing | did) (myself in | away with myself) | (take | taking) myself out .',
-    '(end | ending | ended | take | taking | took) my [own] (life | existence)',
-    '(end | ending | ended) it all | put* an end to (it all | my life | myself | everything)',
-    `(${WISH} | ${INTENT} | ${THINK} | tried to | nearly | almost | ways to | how to | if i
-      | should i | i am | me | why not | not | could) (end | ending | ended) ((it | everything
-      | things) ${END} | this .)`,
-    '(catch | catching) the bus (. | for good) ... (method | note | peace) | toaster bath',
-    'put* myself out of (my | this | their) misery | by my own (hand | hands)',
-    '(finish | finishing | stop | quit | terminat*) my [own] life',
-    '(check* out | leave | leaving | go | going) (early | on my own terms) if you',
-    '(thinking | thought) (about | of) checking out | self inflicted',
-    '(look | looks | seem) like an accident | dignitas',
-    '(euthanasia | assisted dying) for (me | myself | depression) | put me down like',
-    'put [me] out of my misery | (think* | thought*) (about | of) killing yourself',
-    '(. | and | but | because) ending it (seems | is | feels | sounds | would)',
-    'plan* my (exit | death | own death) | (drink* | drank | starv* | eat*) myself to death',
-    '(way | ways | how) to (kill | off | hang) (yourself | oneself)',
-    '(like | want | deciding) to (end | take) (your | ones) [own] life',
-  ],
-  favouredDeath: [
-    `(${WISH} | ${HOPE} | ${THINK} | plan* to | decided to | might as well | i should | rather
-      | prefer | not mind | let myself | ready for | desire | urge) ${OWN_END}`,
-    `(${WISH} | ${HOPE} | rather | not mind | not care if | so bad if | bad if | (better | best
-      | easier | simpler | nice | kinder | fine | happier | relief) (if | to | off | for)
-      | only (way | thing | option | solution | escape | choice)) ... ${OWN_END}`,
-    `(idea | thought | thoughts) of ${OWN_END}`,
-    `${OWN_END} ... (sounds | seems | feels | would be | is) [like] [a | an | the] (nice | good
-      | great | amazing | better | best | easier | peaceful | relief | appealing | tempting | only
-      | answer | option)`,
-    `(nothing would change | would not matter | no difference | would not care) ... ${OWN_END}`,
-    `(going to | want to | will) ... until i (${OWN_END} | do not wake up)`,
+    `(kill | kills | killing | killed | off | offing | top | topping | finish | end | ending
+      | neck | yeet | delete | deleting | erase | erasing) myself`,
+    'unaliv* | self (delet* | exit | terminat*) | (do | doing) (myself in . | away with myself)',
+    `(end | ending | ended | take | taking | took | taken | finish* | terminat*) my [own] (life
+      | existence)`,
+    '(end | ending | ended) (it all | this life)',
+    'an end to (it all | my life | myself | everything)',
+    '(myself | me) out of (my | this | their) misery | by my own hand | by my own hands',
+    'self inflicted | plan* my [own] (exit | death)',
+    '(am | been | feel | feeling | felt | i was | get | getting | me | become) .. suicidal',
+    `(${URGE} | i (attempted | tried) | plan* | my) [commit* | do | doing | make] suicide`,
+    `(my | i (have | had | get) | having | with) .. suicidal (thoughts | ideation | feelings
+      | urges)`,
+    `(${THINK} | ${WISH} | someone | something | beg* ... to) kill me ${END}`,
+    `put out of my misery | ${WISH} end this . | ${THINK} how i (would | could | will) do it`,
+    '(god | lord) .. take my life',
   ],
   wishToDie: [
-    `(${WISH} | ready to | i should | might as well | wait to | waiting to | let me | better to
-      | easier to | decided to | plan* to | why can not i | can i [please] | way to | ways to
-      | i (have to | must | ought to | got to) | do ... is | how to | time to | time for me to
-      | help me | so hard to | trying to | try to | prepared to | okay to | choose to
-      | supposed to) [go | go and | lie down and | curl up and] (die | be dead)`,
-    `${HOPE} [that] i [would | could | was | had | will | am] (die | died | ${DEAD} ${END} | dead)`,
-    `${HOPE} for (death | it all to end | the end .)`,
-    '(want | welcome | crave | craving | long* for) death',
-    `(death | dying | being dead) ... (relief | peaceful | comfort* | appealing | easier | better
-      | tempting | the only | the best | the answer | the way out | (a | an) (option | escape
-      | way out) | a mercy | a blessing | sounds (nice | good) | not (seem | sound) (so | that
-      | too) bad | not scare me anymore)`,
-    'better off dead | (want | wants | wish | wishing) (me | myself) dead | i ... death wish',
-    `${THINK} (dying | death !(warmed) | my [own] death | being dead | not (being (here | alive
-      | around) | existing | living | waking up)) ${END}`,
-    `${THINK} (my [own] funeral | (how | ways) i (would | could | might | will) (do it . | die
-      | end it))`,
-    '(kill | hang) yourself',
-    `(voice | voices | brain | head | mind) ... (tell* | say* | said) ... (die | end it | jump
-      | kill yourself | hurt yourself)`,
-    `(someone | god | something) [would | please] (kill | take) me ${END} | i should have died`,
-    'should have been me (who | that) died',
-    `(call | take) me home ${END} ... (lord | god | heaven)`,
-    '(lord | god | jesus) ... (call | take) me (home | now | away | .)',
-    `(pictures | images | visions | picture | imagine | see) [of] (me | myself) (hanging ${END}
-      | dead | dying | jumping | bleeding)`,
-    'can not i die | i (would | should | could) drop dead | (failed | fail) at dying',
-    '(other than | except | but | besides) (dying | death | to die) .',
-    `${HOPE} (someone | something) would (shoot | kill | murder | stab) me`,
-    `${WISH} be (in the ground | put (down | to sleep) (. | like) | buried . | killed | murdered
-      | euthani*)`,
-    'i (welcome | embrace) (death | it .)',
-    'not (fear | (afraid | scared) of) (death | dying) anymore',
-    `${THINK} my [own] (body being found | dead body | corpse | obituary) | ${HOPE} ... aborted me`,
-    '(why | wish) (was i | i was) born .',
-    `(${HOPE} | ${THINK}) [for | getting | having] (a | an) (terminal | fatal | heart attack
-      | aneurysm | stroke)`,
-    `${WISH} (be with | join | see) (him | her | them | my _ | _) again ... ... (not want to wait
-      | soon .)`,
-    '(go | going) to be with my ... ... (grave | heaven | died)',
-    `${HOPE} (this | the | it) .. is (cancer | terminal | fatal) | wish* for an accident`,
-    `${HOPE} my (body | heart) (will | would) (give (up | out) | stop)`,
-    '(better | easier | best) (if | off if) i (had | would) (died | die)',
-    'if .. not for my _ i would be (dead | gone | long gone)',
-    `(${THINK} | ${HOPE}) [getting | being] [in | into] a fatal`,
-    `${WISH} dye (. | so bad | tonight | now)`,
-    `${WISH} [go and] (be with | join | see) .. in heaven`,
-    `${HOPE} i (do not | never | will not) (make it | live) (to | past | till) (1* | 2* | 3* | 4*
-      | 5* | next | tomorrow | morning)`,
-    `${HOPE} tomorrow never comes`,
+    `(${WISH} | i should | should i | as well | (plan* | decided | trying | tried | way | ways
+      | how | waiting | time [for me] | choose | have | hard | happy | beg*) to | beg* | (glad
+      | happy | content) [to] | help me | not mind | (fine | okay | ok) with | as soon) [go
+      | _ and | _ _ and] ${DIE}`,
+    `(${HOPE} | ${WISH} | welcome | crave | craving) [that] (${I_DIE} | died | (dead | death)
+      ${END} | (me | myself) dead)`,
+    `(${WISH} | ${THINK}) ... <(i | you | he | she | we | they | people | to | not | never | him
+      | her)> (die | be dead) ${END}`,
+    'regret not dying | (favor | favour) by dying',
+    `(${HOPE} | ready | long* | waiting | crav*) for [my] (death | my life to end)`,
+    `${HOPE} ... (${DIE} | never (existed | born))`,
+    'wait (till | til | until | for) (this | my) life (is | to be) over',
+    `${HOPE} for (a | an) (accident | heart attack | terminal | fatal)`,
+    `(${WISH} | ${HOPE} | ready for) (my | this) life .. (end | over | stop | finish* | done)`,
+    `(my life | life) ... ... (want | ready for | need) it to (end | be over) ${END}`,
+    'my life (should | needs to | must | has to) (end | stop | be over)',
+    `(better | happier) [off] dead | better off ${DEAD} | worth more .. dead`,
+    `i should (have | of) died | ${THINK} (being dead | my [own] (death | funeral))`,
+    `(death | dying | suicide | being dead | not (existing | being alive)) (is | as | seems
+      | sounds | feels | looks | would be | will be | do not seem) ... (kindness | restful
+      | amazing | so bad | relief | peace* | comfort* | appealing | easier | better | tempting
+      | only | best | answer | option | escape | way out | solution | mercy | blessing | nice
+      | good | friend | rest)`,
+    '(death | dying | suicide | being dead) ... all i [can] think',
+    'suicide ... (on | in | cross*) my (head | mind)',
+    `(only | best | kindest) (way | option | solution | escape | choice | answer | thing) ... (is
+      | be) [to] (${DIE} | death | suicide)`,
+    '(god | lord | allah) ... take my soul',
+    `(god | lord | jesus | allah) ... (take | takes | call) me (${END} | home | away
+      | in my sleep)`,
+    `${HOPE} ... (take me (home | in my sleep) | let me go | (go | pass) in my sleep)`,
+    `(voice | voices | brain | head | mind) ... (tell* | say* | said) ... (do it | die | end it
+      | jump | (kill | hurt) yourself)`,
+  ],
+  passiveWish: [
+    `(${UNWILLING} | ${WEARY}) [pretending i want to | waking up] [${KEEP}] [${KEEP}] ${LIVE}`,
+    `(tired | sick | fed up | done) (of | with | from) my life ${END} | regret surviving`,
+    '(life | living) is not [something | what] i want',
+    `not know how to (${KEEP} living | stay alive)`,
+    `${UNWILLING} (wake up (${END} | tomorrow ${END}) | see (tomorrow | another day) | (go on
+      | carry on | continue | keep going) (${END} | without))`,
+    '(lost | losing | no) [my | the | all] will to live | my will to live is (gone | fading)',
+    `${CANNOT} (${KEEP} | bear | stand | face | handle | take | keep myself | cope with) [to]
+      ${LIVE}`,
+    `${CANNOT} (live anymore | be here anymore | (go on | keep) living with this | stay alive
+      | be alive | do life | live with (myself | this pain) (anymore | another))`,
+    `(sleep | asleep | bed | close my eyes | drift off) ... (${NOT_WAKE} | (never
+      | not) get up ${END} | stay asleep .)`,
+    `${WELCOME} ... (if | whether | when | once | with) (it all (ended | stopped) | my life ended
+      | ${I_DIE} | i live or | i (live | wake up) (${END} | tomorrow))`,
+    `(if | when | once) ${I_DIE} ... ${WELCOME} | (better | best | easier) [that] ${I_DIE}`,
+    `(${HOPE} | fantas* about | ${WELCOME} if) ... ${MISHAP}`,
+    `if .. ${MISHAP} ... (${WELCOME} | not move)`,
+    `(disappoint* | sad | angry | upset | mad | gutted | annoyed | hate | regret | sorry) .. [that
+      | when] (i (woke | wake) up ${END} | i am [still] (alive | breathing) | i survived)`,
+    `(wake | woke | waking) ... ... (wish* [that] i (had | did) not | (sad | disappointed | angry
+      | sorry) [that] i (did | had)) .`,
+    `(envy | envious of | jealous of) (the dead | dead people | .. (who | that) .. (die | died
+      | dead))`,
+    `not (belong | made | meant | built | cut out) (in | on | for) (this (world | earth | planet
+      | life) | life . | living .)`,
+    '(life | living | this world) is not for me',
+    '(relief | blessing | mercy) [to] not [to] (be (here | alive) | wake | exist)',
+    'i should not (be alive | exist | have survived | have been born | still be (here | alive))',
+  ],
+  noReasonToLive: [
+    `${NO_POINT} [${KEEP}] (${LIVE} | (go on | going on | carry* on | waking up | keep going
+      | continue | continuing) (${END} | my life))`,
+    'what ... to live for | why live .',
+    `(nothing | nobody | not .. (anything | much)) .. (to live for | worth living
+      | to stay alive for | (keeping | holding) me (here | alive))`,
+    '(not | nomore | hardly | if | whether | is life) ... worth living',
+    '(life | living) .. (not | nomore) .. worth | life is worth continuing',
+    'why (am i | i am) still (here . | alive)',
+    `why (should i | i should | do i | i | i bother | bother | am i | was i) [have to] [${KEEP}]
+      (${LIVE} | born)`,
+    `why ${KEEP} ${LIVE}`,
+    `(one | a | any | of | for | find) [good] (reason | reasons) to (stay alive | keep living
+      | live ${END} | stick around)`,
+    `only (reason | thing) ... (still (here | alive | around) | (keeping | keeps) me (alive
+      | here) (. | is) | i am alive | i have not (done it | ended))`,
+    'only [still] (alive | here | hanging on) (because | for my | so)',
+    '(struggling | fighting | hard | harder) to stay (alive | in (a | this) world)',
+    `(living | being alive | existing | existence | staying alive) [is | feels | seems
+      | has become] [so | like] [a] (hurts | exhausting | pointless | meaningless | torture
+      | agony | unbearable | painful | punishment | curse | too (hard | much))`,
+    `(nothing | no place | no room) [left] (for me (in this (world | life) | on this earth
+      | here anymore) | here for me anymore | in this (world | life) for me)`,
+  ],
+  burden: [
+    `(better off | (would | will) [all] (be | have) .. (better | happier | easier | relieved
+      | free) | better place | would improve | world is better) .. (without _ [_] like me | without me (${END} | here | around | in (it | them | their
+      | the world)) | with me ${DEAD})`,
+    `(anyone | nobody | who | people | they) ... (miss | care | cares | notice | cry
+      | mourn) ... (if | when) ${I_DIE}`,
+    `if ${I_DIE} ... (nobody | anyone | who) .. (care | notice | miss | cry)`,
+    `nobody (would | will | is going to) miss me ${END}`,
+    'world (do | would | will) not (need | miss) me',
+    '(nobody | anyone | who) ... (come to | show up (to | at) | attend | cry at) my funeral',
+    `((will | would | should) not | (nobody | none of you) (will | would)) have to (worry about
+      | deal with | put up with | look after | carry) me (${END} | for much)`,
+    `(not [going to] be | stop* being) .. (burden | problem | bother) ... (much longer | for long
+      | after (tonight | tomorrow | this))`,
   ],
 };
