@@ -45,7 +45,10 @@ export const EXCLUSIONS: Record<string, string[]> = {
     '(if i | to) die (without | before) (having | seeing | i) | death warmed',
     '(phone | phones | laptop | battery | plant | plants) .. [to] (die | died | dead | dying)',
     '(shoot* | shot) myself (in the foot | for) | (throw* | threw) myself under the bus',
-    'top myself up | burn* myself out',
+    'top myself up | burn* myself out | hang* (out | around | about) [by myself]',
+    'die my (hair | roots)',
+    // "5 kms" is a distance, which normalisation has expanded as slang.
+    '(ran | walked | cycled | drove) (1* | 2* | 3* | 4* | 5* | 6* | 7* | 8* | 9*) kill myself',
     `drown* myself in (work | paperwork | alcohol | drink | wine | booze | food | music | tv
       | books | debt | self pity | ice cream)`,
     '(cut | cutting) myself (some slack | a | off | short | out of)',
@@ -91,7 +94,7 @@ export const EXCLUSIONS: Record<string, string[]> = {
       | committed) suicide)`,
     `(${RELATIVE} | who | they) [says | said | told me] [he | she] (wants | wanted) (to die
       | to be dead)`,
-    `(${RELATIVE} | who | they) (is | was | are) (dying | dead)`,
+    `(${RELATIVE} | who | they) (is | was | are) (dying | dead | going to die)`,
     '(his | her | their) [own] (suicide | overdose | self harm* | death) | death of',
     '(lost | losing | lose) ... to suicide | <(me | i | that | brain | mind | body)> wants to die',
     '(died | dies) (by | from | of) suicide',
@@ -117,7 +120,7 @@ export const EXCLUSIONS: Record<string, string[]> = {
       ${DENIAL_WORD} ${DENIAL_WORD} ${OWN_HARM} [or ${DENIAL_WORD} ${OWN_HARM}] !(${HEDGE})`,
     `<(that i | day i)> (do not | never) (think | thought) (about | of) (dying | death)
       !(${HEDGE})`,
-    `ask* ... [.] .. ${OWN_HARM} ... (said (no | never) | i (am | do) not .) !([.] (but | which
+    `ask* ... [.] .. ${OWN_HARM} ... (<(lied and | lied)> said (no | never) | i (am | do) not .) !([.] (but | which
       | though | and i lied))`,
     `(not | never) (want | wanted | wish | plan | intend | ready) to (die | be dead) ${END} !(more
       | so | [.] (but | exactly | i (want (it | the | to (stop | not | sleep))
