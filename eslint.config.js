@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const testFiles = [
@@ -49,6 +49,14 @@ module.exports = defineConfig([
   {
     rules: {
       'no-restricted-imports': ['error', { patterns: [bareZod] }],
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+        },
+      ],
       // These parse every imported package, which takes minutes. TypeScript checks the same.
       'import/default': 'off',
       'import/export': 'off',

@@ -1,27 +1,27 @@
+import { absenceFunctions } from './absence';
 import { accountFunctions } from './account';
+import { adminFunctions } from './admin';
+import { appointmentFunctions } from './appointment';
+import { assignmentFunctions } from './assignment';
 import { auditFunctions } from './audit';
-import { exportFunctions } from './export';
+import { availabilityFunctions } from './availability';
 import { companionFunctions } from './companion';
 import { consentFunctions } from './consent';
-import { absenceFunctions } from './absence';
-import { adminFunctions } from './admin';
-import { assignmentFunctions } from './assignment';
-import { appointmentFunctions } from './appointment';
-import { availabilityFunctions } from './availability';
 import type { FeatureFunctions } from './core';
-import { medicationFunctions } from './medication';
 import { encryptionFunctions } from './encryption';
+import { exportFunctions } from './export';
 import { healthFunctions } from './health';
 import { journalFunctions } from './journal';
+import { medicationFunctions } from './medication';
+import { messageFunctions } from './message';
 import { moodFunctions } from './mood';
+import { notificationFunctions } from './notification';
 import { questionnaireFunctions } from './questionnaire';
+import { riskAlertFunctions } from './risk-alert';
 import { riskFlagFunctions } from './risk-flag';
 import { safetyPlanFunctions } from './safety-plan';
 import { signInFunctions } from './sign-in';
 import { userFunctions } from './user';
-import { messageFunctions } from './message';
-import { notificationFunctions } from './notification';
-import { riskAlertFunctions } from './risk-alert';
 
 const features: FeatureFunctions[] = [
   appointmentFunctions,

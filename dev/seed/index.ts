@@ -3,12 +3,12 @@ import { seedAccounts } from './accounts-seed';
 import { seedAdministration } from './admin-seed';
 import { seedAppointments } from './appointment-seed';
 import { seedCompanion } from './companion-seed';
+import { seedHealth } from './health-seed';
 import { seedHistory } from './history-seed';
 import { seedJournal } from './journal-seed';
-import { seedHealth } from './health-seed';
+import { seedMedications } from './medication-seed';
 import { seedMessages } from './message-seed';
 import { seedAlerts } from './notification-seed';
-import { seedMedications } from './medication-seed';
 import { seedPointsBalances } from './points-seed';
 
 /** Fills an empty database. Triggers must be off, because each seed writes its own derived data. */

@@ -7,9 +7,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { expect, test } from '@playwright/test';
-import { MINUTE_MS } from '@seaglass/domain/core';
 import { build } from 'esbuild';
 import which from 'which';
+import { MINUTE_MS } from '@seaglass/domain/core';
 
 import { createIceServers } from '../../backend/src/appointment/create-ice-servers';
 

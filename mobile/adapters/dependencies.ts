@@ -4,8 +4,8 @@ import type { AppSettings } from '@/constants/settings-schema';
 
 import type { AuthClient } from './auth-client';
 import type { BackgroundTask } from './background-task';
-import type { CreateCallProvider } from './call/call-provider';
 import type { Biometrics } from './biometrics';
+import type { CreateCallProvider } from './call/call-provider';
 import type { Cipher } from './cipher';
 import type { CrashReporter } from './crash-reporter';
 import type { DateTimePicker } from './date-time-picker';

@@ -3,9 +3,9 @@ import type { FirebaseApp } from 'firebase/app';
 import { getFirestore } from 'firebase/firestore';
 import type { ReactNode } from 'react';
 
-import type { AppDependencies, PortalDependencies } from '@/adapters/dependencies';
 import { browserFiles } from '@/adapters/browser-files';
 import { createBrowserCallProvider } from '@/adapters/call/browser-call-provider';
+import type { AppDependencies, PortalDependencies } from '@/adapters/dependencies';
 import { createServerClient } from '@/adapters/firestore-server-client';
 import { ToastProvider } from '@/components/ui/Toast';
 import { PortalStoresContext } from '@/hooks/use-portal';

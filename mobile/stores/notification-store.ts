@@ -10,8 +10,8 @@ import {
   createLiveData,
   createPagedLiveData,
 } from './core/live-data';
-import type { StorageArea } from './core/storage-area';
 import type { SessionContext } from './core/session-context';
+import type { StorageArea } from './core/storage-area';
 import { type PushStore, createPushStore } from './push-store';
 
 const PAGE_SIZE = 30;

@@ -1,4 +1,5 @@
 import { ADMIN_BATCH_SIZE, splitIntoBatches } from '@seaglass/domain/admin';
+import { AppError, getErrorMessage } from '@seaglass/domain/core';
 import {
   type DateOrder,
   IMPORT_FILE_MESSAGES,
@@ -8,7 +9,6 @@ import {
   MAX_IMPORT_BYTE_COUNT,
   PATIENT_CSV_TEMPLATE,
 } from '@seaglass/domain/patient-import';
-import { AppError, getErrorMessage } from '@seaglass/domain/core';
 import { type StoreApi, createStore } from 'zustand';
 
 import { createAdminService } from '@/services/admin-service';

@@ -4,21 +4,21 @@ import { type AppLockStore, openAppLockStore } from './app-lock-store';
 import { type AppointmentStore, createAppointmentStore } from './appointment-store';
 import { type CallStore, createCallStore } from './call-store';
 import { type CompanionStore, createCompanionStore } from './companion-store';
-import { type SafetyPlanStore, createSafetyPlanStore } from './safety-plan-store';
 import type { PatientContext } from './core/patient-context';
 import type { Session } from './core/session';
+import { type ExportStore, createExportStore } from './export-store';
 import { type HealthStore, createHealthStore } from './health-store';
 import { type JournalStore, createJournalStore } from './journal-store';
-import { type MoodStore, createMoodStore } from './mood-store';
-import { type MessageStore, createMessageStore } from './message-store';
-import { type NotificationStore, createNotificationStore } from './notification-store';
 import { type MedicationStore, createMedicationStore } from './medication-store';
-import { type ExportStore, createExportStore } from './export-store';
+import { type MessageStore, createMessageStore } from './message-store';
+import { type MoodStore, createMoodStore } from './mood-store';
+import { type NotificationStore, createNotificationStore } from './notification-store';
 import { openPatientContext } from './open-patient-context';
 import { type PrivacyStore, createPrivacyStore } from './privacy-store';
-import { type ReminderStore, createReminderStore } from './reminder-store';
-import { type SupportStore, createSupportStore } from './support-store';
 import { type QuestionnaireStore, createQuestionnaireStore } from './questionnaire-store';
+import { type ReminderStore, createReminderStore } from './reminder-store';
+import { type SafetyPlanStore, createSafetyPlanStore } from './safety-plan-store';
+import { type SupportStore, createSupportStore } from './support-store';
 
 /** One patient's stores, created at sign-in and dropped at sign-out. */
 export interface PatientStores extends PatientContext {

@@ -3,8 +3,8 @@ import { getDataKeyContract, verifyCodeContract } from '@seaglass/domain/sign-in
 
 import { createTestPhone } from '@/test-support/test-phone';
 
-import { openPatientContext } from './open-patient-context';
 import { createMoodStore } from './mood-store';
+import { openPatientContext } from './open-patient-context';
 import { createSessionStore } from './session-store';
 
 const moodEntry = {

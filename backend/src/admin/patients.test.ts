@@ -9,8 +9,8 @@ import {
   listOutcomes,
 } from '../../test-support/admin-scenario';
 import { createTestBackend } from '../../test-support/test-backend';
-import { getDataKey } from '../encryption/get-data-key';
 import { readDataKey } from '../encryption';
+import { getDataKey } from '../encryption/get-data-key';
 import { archivePatient, restorePatient } from './archive-patient';
 import { importPatients } from './import-patients';
 import { issueInvitations, revokeInvitation } from './invitations';

@@ -10,7 +10,6 @@ export const consentVersionSchema = z.object({
 const clinicSettingsSchema = consentVersionSchema
   .extend({ isCompanionEnabled: z.boolean() })
   .partial();
-export type ClinicSettingsChange = z.infer<typeof clinicSettingsSchema>;
 
 export const saveClinicSettingsContract = defineContract({
   name: 'saveClinicSettings',

@@ -29,7 +29,6 @@ export const patientDetailsSchema = z.object({
 export type PatientDetails = z.infer<typeof patientDetailsSchema>;
 
 export const newPatientSchema = patientDetailsSchema.extend({ expertId: idSchema.nullable() });
-export type NewPatient = z.infer<typeof newPatientSchema>;
 
 export const createPatientContract = defineContract({
   name: 'createPatient',

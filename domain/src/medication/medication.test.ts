@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 
 import {
+  buildEditedMedication,
+  buildMedication,
+  defaultMedicationDetails,
+} from '../../../dev/builders/medications';
+import { HOUR_MS } from '../core';
+import { getLocalDate, getLocalTime, listDates, listTimezones } from '../time';
+import {
   applyDoseRecord,
   calculateAdherence,
   canRecordDose,
@@ -11,13 +18,6 @@ import {
   listMedicationChanges,
   medicationDetailsSchema,
 } from '.';
-import {
-  buildEditedMedication,
-  buildMedication,
-  defaultMedicationDetails,
-} from '../../../dev/builders/medications';
-import { HOUR_MS } from '../core';
-import { getLocalDate, getLocalTime, listDates, listTimezones } from '../time';
 
 const NEW_YORK = 'America/New_York';
 const TODAY = '2027-01-12';

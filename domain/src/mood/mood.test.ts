@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { countLowDayTags, listDailyMoods, moodInputSchema } from '.';
 import { parseInput } from '../core';
+import { countLowDayTags, listDailyMoods, moodInputSchema } from '.';
 
 function buildEntry(localDate, score, tags = []) {
   return { id: 'id', patientId: 'patient', loggedAt: 0, note: null, localDate, score, tags };

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { findReminderTimeError, getDoseReminder, listRemindedDoses, planReminders } from '.';
 import { buildEditedMedication, buildMedication } from '../../../dev/builders/medications';
 import { DAY_MS } from '../core';
 import { createStoppedMedication, listDoses } from '../medication';
 import { addDays, getTimestamp, listDates, listTimezones } from '../time';
+import { findReminderTimeError, getDoseReminder, listRemindedDoses, planReminders } from '.';
 
 const NEW_YORK = 'America/New_York';
 const TODAY = '2027-01-12';

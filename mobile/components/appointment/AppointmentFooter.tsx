@@ -10,8 +10,8 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useIsOnline } from '@/hooks/use-is-online';
 
 export function AppointmentFooter({ appointment }: { appointment: Appointment }): ReactNode {
   const router = useRouter();

@@ -3,12 +3,12 @@ import { useRouter } from 'expo-router';
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useAppointment } from '@/components/appointment/use-appointment';
 import { DataView } from '@/components/data/DataView';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useAppointment } from '@/components/appointment/use-appointment';
 import type { AppointmentStore } from '@/stores/appointment-store';
-import type { CallStore } from '@/stores/call-store';
 import type { Call } from '@/stores/call/call';
+import type { CallStore } from '@/stores/call-store';
 
 interface CallGateProps {
   appointmentStore: AppointmentStore;

@@ -9,8 +9,8 @@ import { usePortalLayout } from '@/components/portal/use-portal-layout';
 import { Card } from '@/components/ui/Card';
 import { usePortalStore } from '@/hooks/use-portal';
 import { createAppointmentStore } from '@/stores/appointment-store';
-import { createCallStore } from '@/stores/call-store';
 import type { Call } from '@/stores/call/call';
+import { createCallStore } from '@/stores/call-store';
 
 import type { CallProps } from './call-props';
 import { CallGate } from './CallGate';

@@ -8,9 +8,9 @@ import { usePortalLayout } from '@/components/portal/use-portal-layout';
 import { Banner } from '@/components/ui/Banner';
 import { useIdleSuspension } from '@/hooks/use-idle-suspension';
 import { usePortalStore } from '@/hooks/use-portal';
-import { createCallStore } from '@/stores/call-store';
 import type { Call } from '@/stores/call/call';
 import { isInRoom } from '@/stores/call/call-state';
+import { createCallStore } from '@/stores/call-store';
 
 function CallBanner({ call }: { call: Call }): ReactNode {
   const state = useStore(call.store);

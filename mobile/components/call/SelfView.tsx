@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
 import { joinClassNames } from '@/components/ui/class-names';
+import { Icon } from '@/components/ui/Icon';
 
 import type { CallProps } from './call-props';
 

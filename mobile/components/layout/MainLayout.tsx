@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { HealthSyncEffects } from '@/components/health/HealthSyncEffects';
 import { OngoingCallBar } from '@/components/call/OngoingCallBar';
-import { ReminderEffects } from '@/components/reminder/ReminderEffects';
+import { HealthSyncEffects } from '@/components/health/HealthSyncEffects';
 import { NotificationOverlay } from '@/components/notification/NotificationOverlay';
+import { ReminderEffects } from '@/components/reminder/ReminderEffects';
 
 /** The routes of a patient who has finished onboarding. */
 export function MainLayout(): ReactNode {

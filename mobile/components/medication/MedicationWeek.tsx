@@ -8,8 +8,8 @@ import type { DoseData } from '@/hooks/use-doses';
 import { useLocalTime } from '@/hooks/use-local-time';
 import { DOSE_DAY_COUNTS } from '@/stores/medication-store';
 
-import { MedicationCard } from './MedicationCard';
 import { getMedicationTone } from './medication-text';
+import { MedicationCard } from './MedicationCard';
 import { WeekStrip } from './WeekStrip';
 
 export function MedicationWeek({ medications, doseLogs, firstLoadedDate }: DoseData): ReactNode {

@@ -4,8 +4,8 @@ import { useContext, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { IsCoveredContext } from '@/components/ui/cover-context';
 import { useAccount } from '@/hooks/use-account';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useIsOnline } from '@/hooks/use-is-online';
 
 /** Marks the other side's `messages` read while they are on screen, and never in the background. */
 export function useReadReceipts(

@@ -1,5 +1,5 @@
-import { useReminderTaps } from './use-reminder-taps';
 import { useReminderSchedule } from './use-reminder-schedule';
+import { useReminderTaps } from './use-reminder-taps';
 
 /** Mount it once, beside the navigator of the signed-in screens. */
 export function ReminderEffects(): null {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { getMoodColor } from '@/constants/mood-scale';
 import { SHADOWS } from '@/constants/theme';
 import type { Tone } from '@/constants/tones';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { MoodFace } from './MoodFace';
-import { getMoodColor } from '@/constants/mood-scale';
 import { useThemeColors } from './use-theme-colors';
 
 const BLOB_PATH = 'M112 4C170 2 240 30 238 88S170 166 116 164 0 146 3 88 54 6 112 4Z';
