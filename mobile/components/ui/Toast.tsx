@@ -38,7 +38,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(
-      () => setToast(null),
+      // A newer toast may be set but not rendered yet when this timer fires.
+      () => setToast((current) => (current === toast ? null : current)),
       toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS
     );
     return () => clearTimeout(timer);
