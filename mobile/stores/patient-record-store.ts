@@ -19,7 +19,8 @@ import {
 } from './core/live-data';
 import type { PortalContext } from './portal-stores';
 
-const PAGE_SIZE = 30;
+/** One page of weekly responses must reach back past the `RECORD_DAY_COUNT` days of the review. */
+const PAGE_SIZE = 20;
 const ACCESS_RETRY_DELAY_MS = 10 * SECOND_MS;
 const TRANSIENT_ERROR_REASONS = ['unavailable', 'internal'];
 
