@@ -149,9 +149,10 @@ test('expert appointments and availability', async ({ backend, portalPage: page 
   await captureWithText(page, 'teaching', 'appointment-queue-past');
 
   await press(page, 'Availability', 'link');
-  await page
-    .getByRole('button', { name: 'Wednesday 9:00 AM' })
-    .dragTo(page.getByRole('button', { name: 'Wednesday 11:30 AM' }));
+  // An early visit adds rows above the working day, and a scroll would interrupt the drag.
+  const lastCell = page.getByRole('button', { name: 'Wednesday 11:30 AM' });
+  await lastCell.scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Wednesday 9:00 AM' }).dragTo(lastCell);
   await captureWithText(page, 'Unsaved changes', 'availability-weekly');
   await press(page, 'Save');
   await captureWithText(page, 'Booked visits stay booked', 'availability-booked-warning');
