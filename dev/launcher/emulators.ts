@@ -51,7 +51,12 @@ function createCliDirectory(): string {
 export async function startEmulators(stack: Stack, extraArgs: string[]): Promise<void> {
   writeFirebaseConfig(stack);
   const cliDirectory = createCliDirectory();
+  const startup = waitUntilAnswering(`${urls.functions}/runScheduledJobs?name=none`, {
+    method: 'POST',
+  });
   startServer({
+    // Interrupted while it starts, the CLI keeps running and leaves the Firestore emulator behind.
+    startup,
     name: 'The Firebase CLI',
     executable: 'firebase',
     args: [
@@ -78,7 +83,7 @@ export async function startEmulators(stack: Stack, extraArgs: string[]): Promise
       SEAGLASS_CLOCK_FILE: stack.clockFile,
     },
   });
-  await waitUntilAnswering(`${urls.functions}/runScheduledJobs?name=none`, { method: 'POST' });
+  await startup;
 }
 
 export async function runWithoutTriggers<Result>(action: () => Promise<Result>): Promise<Result> {

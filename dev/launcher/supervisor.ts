@@ -12,10 +12,12 @@ export interface Command {
   env?: Record<string, string>;
   /** Lines of standard output that are not printed. */
   ignoredOutput?: RegExp;
+  /** The child is not interrupted until this has settled. */
+  startup?: Promise<void>;
 }
 
 const STOP_TIMEOUT_MS = 60_000;
-const children = new Set<ChildProcess>();
+const children = new Map<ChildProcess, Command>();
 let isStopping = false;
 
 /** Each child leads a process group, so Ctrl-C reaches it once, and only through `shutDown`. */
@@ -32,17 +34,19 @@ function spawnChild(command: Command): ChildProcess {
       if (!ignoredOutput?.test(line)) console.log(line);
     });
   }
-  children.add(child);
+  children.set(child, command);
   child.once('close', () => children.delete(child));
   return child;
 }
 
-async function stopChild(child: ChildProcess): Promise<void> {
+async function stopChild([child, { startup }]: [ChildProcess, Command]): Promise<void> {
+  const closed = once(child, 'close');
+  await Promise.race([closed, Promise.allSettled([startup])]);
   const { pid } = child;
-  if (pid === undefined) return;
+  if (pid === undefined || !children.has(child)) return;
   const timeout = setTimeout(() => process.kill(-pid, 'SIGKILL'), STOP_TIMEOUT_MS);
   process.kill(-pid, 'SIGINT');
-  await once(child, 'close');
+  await closed;
   clearTimeout(timeout);
 }
 
@@ -61,6 +65,7 @@ function reportFailure(error: unknown): void {
 
 /** Starts a server. Everything stops if it exits. */
 export function startServer(command: Command): void {
+  if (isStopping) throw new Error(`${command.name} was cancelled.`);
   spawnChild(command).once('close', (code) => {
     reportFailure(new Error(`${command.name} exited with code ${code}.`));
   });
