@@ -36,7 +36,7 @@ export function HomeHero(): ReactNode {
   return (
     <View className="overflow-hidden rounded-hero px-[18px] pb-4 pt-1.5">
       <HeroBackground />
-      <View className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-2">
         <Text variant="label" tone="onHero">
           {formatDate(today, 'long')}
         </Text>
