@@ -22,7 +22,7 @@ export function LowDayTagsCard({ days }: { days: readonly DailyMood[] }): ReactN
       )}
       {topTags.map(({ tag, dayCount }) => (
         <View key={tag} className="flex-row items-center gap-3">
-          <Text variant="label" className="w-1/4">
+          <Text variant="label" className="min-w-[25%] max-w-[50%]">
             {formatTag(tag)}
           </Text>
           <ProgressBar
